@@ -1,0 +1,3 @@
+export const OUTFITS = ['heavyCoat', 'coat', 'jacket', 'layers', 'tshirt', 'lightHot'] as const;
+
+export type Outfit = (typeof OUTFITS)[number];

@@ -1,0 +1,3 @@
+import type { Translation } from '@/i18n/translation';
+
+export const search: Translation<'search'> = {};
