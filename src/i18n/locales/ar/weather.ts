@@ -1,3 +1,37 @@
 import type { Translation } from '@/i18n/translation';
 
-export const weather: Translation<'weather'> = {};
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'صافٍ',
+    mostlyClear: 'صافٍ غالبًا',
+    partlyCloudy: 'غائم جزئيًا',
+    cloudy: 'غائم',
+    overcast: 'غائم كليًا',
+    fog: 'ضباب',
+    freezingFog: 'ضباب متجمد',
+    lightDrizzle: 'رذاذ خفيف',
+    drizzle: 'رذاذ',
+    heavyDrizzle: 'رذاذ كثيف',
+    freezingDrizzle: 'رذاذ متجمد',
+    lightRain: 'مطر خفيف',
+    rain: 'مطر',
+    heavyRain: 'مطر غزير',
+    freezingRain: 'مطر متجمد',
+    lightShowers: 'زخات خفيفة',
+    showers: 'زخات مطر',
+    heavyShowers: 'زخات غزيرة',
+    lightSnow: 'ثلوج خفيفة',
+    snow: 'ثلوج',
+    heavySnow: 'ثلوج كثيفة',
+    snowGrains: 'حبيبات ثلجية',
+    snowShowers: 'زخات ثلج',
+    heavySnowShowers: 'زخات ثلج كثيفة',
+    thunderstorm: 'عاصفة رعدية',
+    hailstorm: 'عاصفة رعدية مع بَرَد',
+    unknown: 'لا توجد بيانات',
+  },
+  sun: {
+    polarDay: 'الشمس لا تغرب',
+    polarNight: 'الشمس لا تشرق',
+  },
+};

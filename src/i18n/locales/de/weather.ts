@@ -1,3 +1,37 @@
 import type { Translation } from '@/i18n/translation';
 
-export const weather: Translation<'weather'> = {};
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'Klar',
+    mostlyClear: 'Heiter',
+    partlyCloudy: 'Teils bewölkt',
+    cloudy: 'Bewölkt',
+    overcast: 'Bedeckt',
+    fog: 'Nebel',
+    freezingFog: 'Gefrierender Nebel',
+    lightDrizzle: 'Leichter Nieselregen',
+    drizzle: 'Nieselregen',
+    heavyDrizzle: 'Starker Nieselregen',
+    freezingDrizzle: 'Gefrierender Nieselregen',
+    lightRain: 'Leichter Regen',
+    rain: 'Regen',
+    heavyRain: 'Starker Regen',
+    freezingRain: 'Gefrierender Regen',
+    lightShowers: 'Leichte Schauer',
+    showers: 'Schauer',
+    heavyShowers: 'Starke Schauer',
+    lightSnow: 'Leichter Schneefall',
+    snow: 'Schneefall',
+    heavySnow: 'Starker Schneefall',
+    snowGrains: 'Schneegriesel',
+    snowShowers: 'Schneeschauer',
+    heavySnowShowers: 'Starke Schneeschauer',
+    thunderstorm: 'Gewitter',
+    hailstorm: 'Gewitter mit Hagel',
+    unknown: 'Keine Daten',
+  },
+  sun: {
+    polarDay: 'Die Sonne geht nicht unter',
+    polarNight: 'Die Sonne geht nicht auf',
+  },
+};
