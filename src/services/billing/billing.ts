@@ -4,7 +4,7 @@ export interface StoreStatus {
   isSubscribed: boolean;
   /** End of a subscription that will not renew; null if it renews or the store does not say. */
   plusExpiresAt: number | null;
-  /** True while a purchase waits for payment or approval. */
+  /** True while a purchase waits for payment or approval. The App Store never reports it. */
   isPending: boolean;
   /** Start of the one-time preview; null if it was never started. */
   previewStartedAt: number | null;
@@ -20,6 +20,10 @@ export interface Billing {
   /** Returns the monthly price, formatted by the store. */
   getPrice(): Promise<string>;
   subscribe(): Promise<PurchaseResult>;
+  /**
+   * Starts the preview once. A repeated call returns `purchased` with the original
+   * `previewStartedAt`, which may be over 72 hours ago. On Android it works without Google Play.
+   */
   startPreview(): Promise<PurchaseResult>;
   restore(): Promise<StoreStatus>;
   verify(): Promise<StoreStatus>;
