@@ -45,10 +45,8 @@ function getDrawableName({ setName, id }: Icon): string {
 
 /** Static references, unlike a look-up by name, keep the drawables through resource shrinking. */
 function serializeKotlinMap(name: string, icons: Icon[]): string {
-  const pairs = icons.map(
-    (icon) => `        "${icon.id}" to R.drawable.${getDrawableName(icon)},\n`,
-  );
-  return `internal val ${name} =\n    mapOf(\n${pairs.join('')}    )\n`;
+  const pairs = icons.map((icon) => `    "${icon.id}" to R.drawable.${getDrawableName(icon)},\n`);
+  return `internal val ${name} =\n  mapOf(\n${pairs.join('')}  )\n`;
 }
 
 function buildNativeFiles(icon: Icon): GeneratedFile[] {
@@ -72,6 +70,7 @@ function buildNativeFiles(icon: Icon): GeneratedFile[] {
 export function buildIconFiles(): GeneratedFile[] {
   const weatherIcons = readIcons('weather', WEATHER_ICON_IDS);
   const verdictIcons = readIcons('verdict', VERDICT_ICON_IDS);
+  const sceneryIcons = readIcons('scenery', ['hills']);
   return [
     {
       path: 'src/components/icons/artwork.generated.ts',
@@ -80,6 +79,7 @@ export function buildIconFiles(): GeneratedFile[] {
         serializeRecord('WEATHER_ARTWORK', weatherIcons),
         serializeRecord('VERDICT_ARTWORK', verdictIcons),
         serializeRecord('OUTFIT_ARTWORK', readIcons('outfit', OUTFITS)),
+        serializeRecord('SCENERY_ARTWORK', sceneryIcons),
       ].join('\n'),
     },
     {
@@ -94,6 +94,6 @@ export function buildIconFiles(): GeneratedFile[] {
       path: `${ASSET_CATALOG}/Contents.json`,
       content: `${JSON.stringify({ info: ASSET_INFO })}\n`,
     },
-    ...[...weatherIcons, ...verdictIcons].flatMap(buildNativeFiles),
+    ...[...weatherIcons, ...verdictIcons, ...sceneryIcons].flatMap(buildNativeFiles),
   ];
 }

@@ -5,7 +5,8 @@ import type { IconArtwork } from '@/components/icons/icon-artwork';
 
 interface VectorIconProps {
   artwork: IconArtwork;
-  size: number;
+  /** A percentage stretches the artwork to that share of the parent's width and height. */
+  size: number | `${number}%`;
   /** The value of `currentColor`. */
   color?: string;
 }
@@ -22,6 +23,7 @@ export const VectorIcon = memo(function VectorIcon({
       width={size}
       height={size}
       viewBox={`0 0 ${artwork.gridSize} ${artwork.gridSize}`}
+      preserveAspectRatio="none"
       color={color}
       strokeLinecap="round"
       strokeLinejoin="round"
