@@ -1,0 +1,10 @@
+"""The wall clock, passed as a dependency so that tests can advance it."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
