@@ -3,8 +3,10 @@ import { setTimeout } from 'node:timers/promises';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
 
-import { createCityRegistry } from './city-registry';
-import { behaviorSchema, registrationSchema, type Behavior } from './control';
+import { createAliasRegistry } from './aliases';
+import { CITIES } from './cities';
+import { getCityAt } from './city-lookup';
+import { aliasSchema, behaviorSchema, type Behavior } from './control';
 import { buildAirQualityReply, buildForecastReply } from './forecast';
 import { buildLocationReply, buildSearchReply } from './geocoding';
 import { InvalidRequestError, parseRequest } from './invalid-request';
@@ -38,56 +40,51 @@ function buildFailure(context: Context, failure: Behavior['failure']): Response 
   return undefined;
 }
 
-/** Creates the stand-in: the provider's routes under `/v1`, and its controls under `/control`. */
-export function createStandInApp(): Hono {
-  const app = new Hono();
-  const registry = createCityRegistry();
-  const globalBehavior: Behavior = {};
+async function sendReply(
+  context: Context,
+  behavior: Behavior,
+  buildBody: () => object,
+): Promise<Response> {
+  await setTimeout(behavior.delayMs ?? 0);
+  return buildFailure(context, behavior.failure) ?? context.json(buildBody());
+}
 
-  async function sendReply(
-    context: Context,
-    cityBehavior: Behavior | undefined,
-    buildBody: (now: number) => object,
-  ): Promise<Response> {
-    await setTimeout(cityBehavior?.delayMs ?? globalBehavior.delayMs ?? 0);
-    const now = Math.floor((cityBehavior?.now ?? globalBehavior.now ?? Date.now()) / 1000);
-    const failure = cityBehavior?.failure ?? globalBehavior.failure;
-    return buildFailure(context, failure) ?? context.json(buildBody(now));
-  }
+/**
+ * Creates the stand-in: the provider's routes under `/v1`, and its controls under `/control`.
+ * `onBehaviorChange` runs after each change to the behaviour of all requests.
+ */
+export function createStandInApp(onBehaviorChange: () => Promise<void>): Hono {
+  const app = new Hono();
+  const aliases = createAliasRegistry();
+  const globalBehavior: Behavior = {};
 
   function sendWeather(context: Context, buildReply: typeof buildForecastReply): Promise<Response> {
     const query = context.req.query();
-    const { latitude, longitude } = parseRequest(coordinatesSchema, query);
-    const { city, behavior } = registry.getByCoordinates(latitude, longitude);
-    return sendReply(context, behavior, (now) => buildReply(city, query, now));
+    const coordinates = parseRequest(coordinatesSchema, query);
+    const target = aliases.findAlias(coordinates) ?? { ...globalBehavior, ...coordinates };
+    const city = getCityAt(target.latitude, target.longitude);
+    const weather = target.weather ?? city.weather;
+    const now = Math.floor((target.now ?? Date.now()) / 1000);
+    return sendReply(context, target, () => buildReply({ ...city, weather }, query, now));
   }
 
   app.get('/v1/forecast', (context) => sendWeather(context, buildForecastReply));
   app.get(AIR_QUALITY_PATH, (context) => sendWeather(context, buildAirQualityReply));
   app.get('/v1/search', (context) =>
-    sendReply(context, registry.findByName(context.req.query('name') ?? '')?.behavior, () =>
-      buildSearchReply(registry.listSearchableCities(), context.req.query()),
-    ),
+    sendReply(context, globalBehavior, () => buildSearchReply(CITIES, context.req.query())),
   );
   app.get('/v1/get', (context) =>
-    sendReply(context, undefined, () =>
-      buildLocationReply(registry.listSearchableCities(), context.req.query()),
-    ),
+    sendReply(context, globalBehavior, () => buildLocationReply(CITIES, context.req.query())),
   );
 
-  app.get('/control', (context) => context.json(globalBehavior));
   app.patch('/control', async (context) => {
     Object.assign(globalBehavior, parseRequest(behaviorSchema, await context.req.json()));
+    await onBehaviorChange();
     return context.json(globalBehavior);
   });
-  app.post('/control/cities', async (context) => {
-    const registration = parseRequest(registrationSchema, await context.req.json());
-    return context.json(registry.registerCity(registration), 201);
-  });
-  app.patch('/control/cities/:id', async (context) => {
-    const behavior = parseRequest(behaviorSchema, await context.req.json());
-    registry.updateBehavior(Number(context.req.param('id')), behavior);
-    return context.body(null, 204);
+  app.post('/control/aliases', async (context) => {
+    const alias = parseRequest(aliasSchema, await context.req.json());
+    return context.json(aliases.addAlias(alias), 201);
   });
 
   app.onError((error, context) => {

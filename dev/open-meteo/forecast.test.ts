@@ -1,10 +1,10 @@
-import { getBuiltInCity } from './cities';
+import { getCityByName } from './city-lookup';
 import { buildAirQualityReply, buildForecastReply } from './forecast';
 import { parseLocalTime } from './time';
 import type { Weather } from './weather';
 
 function requestForecast(name: string, localTime: string, query: object, weather: Weather = {}) {
-  const city = { ...getBuiltInCity(name), weather };
+  const city = { ...getCityByName(name), weather };
   const now = parseLocalTime(city.timezone, localTime);
   return buildForecastReply(city, { timezone: 'auto', forecast_days: 1, ...query }, now);
 }
@@ -84,7 +84,7 @@ test('refuses the whole request for one unknown variable', () => {
 test('reports air quality for the start of the hour', () => {
   const query = { current: 'us_aqi', timeformat: 'unixtime' };
 
-  const reply = buildAirQualityReply(getBuiltInCity('Delhi'), query, 1778718600);
+  const reply = buildAirQualityReply(getCityByName('Delhi'), query, 1778718600);
 
   expect(reply).toHaveProperty('current', { time: 1778716800, interval: 3600, us_aqi: 342 });
 });

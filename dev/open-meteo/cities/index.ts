@@ -1,5 +1,4 @@
 import type { City } from '../city';
-import { InvalidRequestError } from '../invalid-request';
 import { AMERICAS_CITIES } from './americas';
 import { ASIA_PACIFIC_CITIES } from './asia-pacific';
 import { CENTRAL_NORTHERN_EUROPE_CITIES } from './central-northern-europe';
@@ -18,10 +17,3 @@ export const CITIES: City[] = [
   ...AMERICAS_CITIES,
   ...DECOYS,
 ];
-
-/** Returns the first city whose canonical or English name is `name`. */
-export function getBuiltInCity(name: string): City {
-  const city = CITIES.find((candidate) => candidate.name === name || candidate.names.en === name);
-  if (city === undefined) throw new InvalidRequestError(`No built-in city is named "${name}"`);
-  return city;
-}
