@@ -1,0 +1,54 @@
+import type { Outfit } from '@/constants/outfits';
+import { getLocalDate } from '@/lib/local-time';
+import type { Forecast } from '@/services/forecast/forecast';
+import { getDailyRow } from '@/services/forecast/forecast-rows';
+import type { Coordinates } from '@/services/places/place';
+
+import { getSceneWeather, NO_WEATHER, type SceneWeather } from './scene-weather';
+import {
+  getMoonState,
+  getSunStateFromAltitude,
+  getSunStateFromClock,
+  getSunStateFromTimes,
+  type MoonState,
+  type SunState,
+} from './sky-position';
+
+export type CharacterState = { outfit: Outfit; umbrella: 'open' | 'closed' | 'absent' };
+
+/** Everything that a picture depends on, in any style. Values are quantised. */
+export type SceneConditions = {
+  sun: SunState;
+  moon: MoonState;
+  weather: SceneWeather;
+  character: CharacterState;
+};
+
+export type SceneMoment = {
+  /** Null before the user has a place. */
+  place: Coordinates | null;
+  forecast: Forecast | null;
+  now: number;
+};
+
+const DEFAULT_CHARACTER: CharacterState = { outfit: 'layers', umbrella: 'absent' };
+
+export function getSunState({ place, forecast, now }: SceneMoment): SunState {
+  const day = forecast && getDailyRow(forecast, getLocalDate(now, forecast.utcOffsets));
+  if (day && day.sunrise !== null && day.sunset !== null) {
+    return getSunStateFromTimes({ sunrise: day.sunrise, sunset: day.sunset }, now);
+  }
+  if (place) return getSunStateFromAltitude(place, now);
+  return getSunStateFromClock(-60 * new Date(now).getTimezoneOffset(), now);
+}
+
+export function getSceneConditions(moment: SceneMoment): SceneConditions {
+  const { place, forecast, now } = moment;
+  const weather = forecast ? getSceneWeather(forecast, now) : NO_WEATHER;
+  return {
+    sun: getSunState(moment),
+    moon: getMoonState(place?.latitude ?? 0, now),
+    weather,
+    character: { ...DEFAULT_CHARACTER, umbrella: weather.rain > 0 ? 'open' : 'absent' },
+  };
+}

@@ -1,0 +1,118 @@
+import { type Layer, SCENE_WIDTH, type Track } from '../scene-format';
+import { quantize } from '../scene-math';
+import { createLinearTrack } from '../tracks';
+import { art } from './generated/common';
+import type { StoryContext } from './story-context';
+import type { Artwork } from './story-scene';
+import { createArtSource } from './svg-source';
+
+type Cloud = {
+  art: Artwork;
+  width: number;
+  /** The top edge: by default, clear of a top caption, and relative to the header crop. */
+  y: { open: number; aroundCaption: number; header: number };
+  /** Relative to the wind; nearer clouds are faster. */
+  speed: number;
+  phase: number;
+  /** Drawn from this cloud cover upward. */
+  minCover: number;
+};
+
+// prettier-ignore
+const CLOUDS: readonly Cloud[] = [
+  { art: art.cloudWisp,  width: 620, y: { open: 1090, aroundCaption: 1090, header: 760 }, speed: 0.4,  phase: 0.36, minCover: 0.25 },
+  { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: 640 }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
+  { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 540 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
+  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 400 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
+  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 430 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
+  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 150 }, speed: 1,    phase: 0.33, minCover: 0.5 },
+  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: 40 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
+];
+
+/** Back to front: the lowest deck is the farthest. */
+const DECKS = [
+  { art: art.deckFar, y: 0.27, height: 0.2, speed: 0.4, phase: 0.1 },
+  { art: art.deckMiddle, y: 0.1, height: 0.25, speed: 0.7, phase: 0.55 },
+  { art: art.deckNear, y: -0.02, height: 0.22, speed: 1.1, phase: 0.3 },
+];
+
+/** Where a cloud's leading edge may come to in the header without touching the text. */
+const HEADER_CLOUD_START_X = 860;
+
+/** The time to drift `distance` units. Clouds keep moving slowly in still air. */
+export function getDriftDurationMs(distance: number, speed: number, windSpeedKmh: number): number {
+  const unitsPerSecond = speed * (5 + 0.8 * windSpeedKmh);
+  return (1000 * distance) / unitsPerSecond;
+}
+
+/** In the header a cloud forms beside the text and drifts away from it. */
+function getHeaderTracks(cloud: Cloud, isRtl: boolean, windSpeedKmh: number): Track[] {
+  const distance = SCENE_WIDTH - HEADER_CLOUD_START_X;
+  const drift = createLinearTrack('translateX', {
+    from: 0,
+    to: isRtl ? -distance : distance,
+    durationMs: getDriftDurationMs(distance, cloud.speed, windSpeedKmh),
+    phase: quantize(0.12 + (cloud.phase - 0.3) * 0.8, 100),
+  });
+  const keyframes = [
+    [0, 0],
+    [0.1, 1],
+    [1, 1],
+  ] as const;
+  return [drift, { ...drift, property: 'opacity', keyframes }];
+}
+
+function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): Layer {
+  const { composition, crop, weather } = context;
+  const width = composition.type === 'header' ? Math.round(cloud.width * 0.8) : cloud.width;
+  const height = Math.round((width * cloud.art.rect[3]) / cloud.art.rect[2]);
+  const layer = { id: `cloud-${index}`, source: createArtSource(cloud.art), opacity: 1 };
+
+  if (composition.type === 'header') {
+    const { isRtl } = composition;
+    const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
+    return {
+      ...layer,
+      rect: [x, crop[1] + cloud.y.header, width, height],
+      tracks: getHeaderTracks(cloud, isRtl, weather.windSpeedKmh),
+    };
+  }
+
+  const y = composition.captionPosition === 'top' ? cloud.y.aroundCaption : cloud.y.open;
+  const distance = SCENE_WIDTH + width;
+  const durationMs = getDriftDurationMs(distance, cloud.speed, weather.windSpeedKmh);
+  return {
+    ...layer,
+    rect: [-width, y, width, height],
+    tracks: [
+      createLinearTrack('translateX', { from: 0, to: distance, durationMs, phase: cloud.phase }),
+    ],
+  };
+}
+
+export function buildCloudLayers(context: StoryContext): Layer[] {
+  const { cloudCover, overcast } = context.weather;
+  // Under a deck only the low clouds show.
+  const clouds = overcast > 0 ? CLOUDS.slice(0, 4) : CLOUDS;
+  return clouds.flatMap((cloud, index) =>
+    cloudCover >= cloud.minCover ? [buildCloudLayer(cloud, index, context)] : [],
+  );
+}
+
+export function buildDeckLayers({ weather, crop }: StoryContext): Layer[] {
+  if (weather.overcast === 0 || weather.fog > 0) return [];
+  const [, cropTop, , cropHeight] = crop;
+  return DECKS.map(({ art: deckArt, y, height, speed, phase }, index) => {
+    const tileWidth = deckArt.rect[2];
+    const tileHeight = Math.round(height * cropHeight * (cropTop > 0 ? 1.25 : 1));
+    const durationMs = getDriftDurationMs(tileWidth, speed, weather.windSpeedKmh);
+    return {
+      id: `deck-${index}`,
+      source: createArtSource(deckArt, 0.6),
+      rect: [-tileWidth, Math.round(cropTop + y * cropHeight), 2 * tileWidth, tileHeight],
+      tile: [tileWidth, tileHeight],
+      opacity: 1,
+      tracks: [createLinearTrack('translateX', { from: 0, to: tileWidth, durationMs, phase })],
+    };
+  });
+}

@@ -1,0 +1,125 @@
+import { mixColors, type Rgb } from '../color';
+import { buildHeaderScrim, getScrimColor } from '../header-scrim';
+import { HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
+import { type Layer, type Rect, SCENE_HEIGHT, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
+import { getFraction, quantize } from '../scene-math';
+import { getLighting, type Lighting } from '../sky-lighting';
+import { buildFlashLayers, FLASH_OPACITY } from './atmosphere-layers';
+import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
+import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
+import type { MaterialSlot } from './materials';
+import { buildPlaneLayers } from './plane-layers';
+import { buildPrecipitationLayers } from './precipitation-layers';
+import type { StoryContext } from './story-context';
+import {
+  buildStoryPalette,
+  getSunGlowColor,
+  LIGHTNING_COLOR,
+  resolveSceneSlots,
+} from './story-palette';
+import type { StorySceneDefinition } from './story-scene';
+
+const HEADER_CROP_HEIGHT = 1480;
+const SKY_MIDDLE_Y = 760;
+/** The most that the glow of the sun tints the sky behind a top caption. */
+const GLOW_AT_CAPTION = 0.12;
+
+function getSkyLowY(scene: StorySceneDefinition): number {
+  return SKY_MIDDLE_Y + 0.58 * (scene.horizonY - SKY_MIDDLE_Y);
+}
+
+function buildSkyLayer(scene: StorySceneDefinition): Layer {
+  const rowsBySlot = {
+    'sky-top': 0,
+    'sky-middle': SKY_MIDDLE_Y,
+    'sky-low': getSkyLowY(scene),
+    'sky-horizon': scene.horizonY,
+  };
+  const stops = Object.entries(rowsBySlot).map(([slot, y]) => ({
+    offset: quantize(y / SCENE_HEIGHT, 1000),
+    slot,
+    opacity: 1,
+  }));
+  return {
+    id: 'sky',
+    source: { type: 'gradient', stops },
+    rect: SCENE_RECT,
+    opacity: 1,
+    tracks: [],
+  };
+}
+
+function getSkyColorAt(y: number, scene: StorySceneDefinition, lighting: Lighting): Rgb {
+  const lowY = getSkyLowY(scene);
+  if (y <= SKY_MIDDLE_Y) return mixColors(lighting.skyTop, lighting.skyMiddle, y / SKY_MIDDLE_Y);
+  if (y <= lowY)
+    return mixColors(lighting.skyMiddle, lighting.skyLow, getFraction(y, SKY_MIDDLE_Y, lowY));
+  return mixColors(lighting.skyLow, lighting.skyHorizon, getFraction(y, lowY, scene.horizonY));
+}
+
+/** The extremes of colour between rows `top` and `bottom`, which separate clouds stay out of. */
+function getBackdrops(
+  top: number,
+  bottom: number,
+  context: StoryContext,
+  lighting: Lighting,
+): Rgb[] {
+  const { scene, weather, sun } = context;
+  const lowSky = getSkyColorAt(bottom, scene, lighting);
+  const backdrops = [getSkyColorAt(top, scene, lighting), lowSky];
+  if (weather.overcast > 0 && weather.fog === 0)
+    backdrops.push(lighting.cloud, lighting.cloudShade);
+  else if (sun.level >= 0)
+    backdrops.push(mixColors(lowSky, getSunGlowColor(context), GLOW_AT_CAPTION));
+  if (!weather.hasThunder) return backdrops;
+  return [
+    ...backdrops,
+    ...backdrops.map((color) => mixColors(color, LIGHTNING_COLOR, FLASH_OPACITY)),
+  ];
+}
+
+function buildScrimLayers(context: StoryContext, lighting: Lighting): Layer[] {
+  if (context.composition.type !== 'header') return [];
+  const [, top, , height] = context.crop;
+  const backdrops = getBackdrops(top, top + height * HEADER_TEXT_AREA.height, context, lighting);
+  return [buildHeaderScrim(context.crop, getScrimColor(lighting.skyTop), backdrops)];
+}
+
+export function createStoryScene(scene: StorySceneDefinition): Scene {
+  const skyLayer = buildSkyLayer(scene);
+  const headerCrop: Rect = [0, scene.headerTop, SCENE_WIDTH, HEADER_CROP_HEIGHT];
+  let sceneSlots: MaterialSlot[] | undefined;
+
+  return {
+    id: scene.id,
+    style: 'story',
+    buildPicture(conditions, composition) {
+      sceneSlots ??= resolveSceneSlots(scene);
+      const crop = composition.type === 'header' ? headerCrop : SCENE_RECT;
+      const context: StoryContext = { ...conditions, scene, composition, crop };
+      const lighting = getLighting(conditions.sun, conditions.weather);
+      return {
+        crop,
+        palette: buildStoryPalette(sceneSlots, conditions, lighting),
+        layers: [
+          skyLayer,
+          ...buildDeckLayers(context),
+          ...buildFlashLayers(context),
+          ...buildScrimLayers(context, lighting),
+          ...buildStarLayers(context),
+          ...buildSunLayers(context),
+          ...buildMoonLayers(context),
+          ...buildCloudLayers(context),
+          ...buildPlaneLayers(context),
+          ...buildPrecipitationLayers(context),
+        ],
+        topCaptionBackdrops: getBackdrops(
+          TOP_CAPTION_BAND.top,
+          TOP_CAPTION_BAND.bottom,
+          context,
+          lighting,
+        ),
+      };
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import { createRandom } from '../random';
+import type { Layer, Rect, Size, SvgSource, Track } from '../scene-format';
+import { DRIZZLE_STRENGTH } from '../scene-weather';
+import { createLinearTrack, createOscillatingTrack } from '../tracks';
+import type { StoryContext } from './story-context';
+import { createSvgSource } from './svg-source';
+
+/** Far to near. The tile sizes differ, so that the three never line up into a pattern. */
+const DEPTHS = [
+  { tile: [360, 480], size: 0.5, particleCount: 34, opacity: 0.45 },
+  { tile: [480, 600], size: 0.75, particleCount: 20, opacity: 0.6 },
+  { tile: [720, 800], size: 1.15, particleCount: 13, opacity: 0.75 },
+] as const;
+
+type Depth = (typeof DEPTHS)[number];
+
+const TILE_RESOLUTION = 0.5;
+const SNOW_SWAY = 36;
+
+const tileSources = new Map<string, SvgSource>();
+
+function getTileSource(key: string, tile: Size, drawTile: () => string): SvgSource {
+  const source = tileSources.get(key) ?? createSvgSource(tile, drawTile(), TILE_RESOLUTION);
+  tileSources.set(key, source);
+  return source;
+}
+
+/** Path data for `count` strokes of (`dx`, `dy`). One that crosses an edge continues opposite. */
+function drawStrokes(
+  tile: Size,
+  count: number,
+  [dx, dy]: Size,
+  margin: number,
+  seed: number,
+): string {
+  const random = createRandom(seed);
+  let path = '';
+  for (let index = 0; index < count; index += 1) {
+    // One stroke per column, so that no tile has a bare patch that would reveal the repeat.
+    const x = Math.round(((index + random()) / count) * tile[0]) + margin;
+    const y = Math.round(random() * tile[1]) + margin;
+    const scale = 0.6 + 0.4 * random();
+    const stroke = dy === 0 ? 'h.1' : `l${Math.round(dx * scale)} ${Math.round(dy * scale)}`;
+    const columns = x + dx + margin > tile[0] ? [x, x - tile[0]] : [x];
+    const rows = y + dy + margin > tile[1] ? [y, y - tile[1]] : [y];
+    for (const column of columns) for (const row of rows) path += `M${column} ${row}${stroke}`;
+  }
+  return path;
+}
+
+function drawPath(path: string, strokeWidth: number, slot: string): string {
+  return `<path d='${path}' stroke='var(--${slot})' stroke-width='${strokeWidth.toFixed(1)}' stroke-linecap='round'/>`;
+}
+
+/** Horizontal movement per unit of fall. */
+function getSlant(windSpeedKmh: number): number {
+  if (windSpeedKmh >= 40) return 0.45;
+  return windSpeedKmh >= 20 ? 0.24 : 0.08;
+}
+
+/** Scrolls by one tile per loop, at `speed` units a second. */
+function createScrollTrack(property: Track['property'], tileLength: number, speed: number): Track {
+  return createLinearTrack(property, {
+    from: 0,
+    to: tileLength,
+    durationMs: (1000 * tileLength) / speed,
+  });
+}
+
+/** `crop`, extended by one tile toward where the particles come from. */
+function getScrollRect([x, y, width, height]: Rect, tile: Size): Rect {
+  return [x - tile[0], y - tile[1], width + tile[0], height + tile[1]];
+}
+
+function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryContext): Layer {
+  const { tile, size } = depth;
+  const isDrizzle = weather.rain <= DRIZZLE_STRENGTH;
+  const slant = getSlant(weather.windSpeedKmh);
+  const length = size * (isDrizzle ? 36 : 50 + 80 * weather.rain);
+  const count = Math.round(depth.particleCount * (isDrizzle ? 1.1 : 0.2 + 1.3 * weather.rain));
+  const speed = size * (isDrizzle ? 700 : 1100 + 900 * weather.rain);
+  return {
+    id: `rain-${index}`,
+    source: getTileSource(`rain ${index} ${weather.rain} ${slant}`, tile, () =>
+      drawPath(
+        drawStrokes(tile, count, [slant * length, length], 3, index),
+        1.4 + 2.4 * size,
+        'rain',
+      ),
+    ),
+    rect: getScrollRect(crop, tile),
+    tile,
+    opacity: depth.opacity,
+    tracks: [
+      createScrollTrack('translateX', tile[0], slant * speed),
+      createScrollTrack('translateY', tile[1], speed),
+    ],
+  };
+}
+
+function buildSnowLayer(depth: Depth, index: number, { weather, crop }: StoryContext): Layer {
+  const { tile, size } = depth;
+  const count = Math.round(depth.particleCount * 0.6 * weather.snow);
+  const speed = size * (90 + 90 * weather.snow);
+  const drawFlakes = (diameter: number, seed: number): string =>
+    drawPath(
+      drawStrokes(tile, count, [0, 0], Math.ceil(diameter / 2), seed),
+      diameter,
+      'snowflake',
+    );
+  // Flakes sway in still air, and are carried along in a wind.
+  const sideways =
+    weather.windSpeedKmh < 20
+      ? createOscillatingTrack('translateX', {
+          from: 0,
+          to: 2 * SNOW_SWAY * size,
+          durationMs: 5200 + 1300 * index,
+        })
+      : createScrollTrack('translateX', tile[0], 2.4 * getSlant(weather.windSpeedKmh) * speed);
+  return {
+    id: `snow-${index}`,
+    source: getTileSource(
+      `snow ${index} ${weather.snow}`,
+      tile,
+      () => drawFlakes(17 * size, index + 20) + drawFlakes(11 * size, index + 30),
+    ),
+    rect: getScrollRect(crop, tile),
+    tile,
+    opacity: depth.opacity + 0.2,
+    tracks: [sideways, createScrollTrack('translateY', tile[1], speed)],
+  };
+}
+
+export function buildPrecipitationLayers(context: StoryContext): Layer[] {
+  if (context.weather.snow > 0)
+    return DEPTHS.map((depth, index) => buildSnowLayer(depth, index, context));
+  if (context.weather.rain > 0)
+    return DEPTHS.map((depth, index) => buildRainLayer(depth, index, context));
+  return [];
+}
