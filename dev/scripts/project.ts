@@ -3,6 +3,8 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+/** Every directory with Python code. All of them use the server's tools. */
+export const PYTHON_DIRECTORIES = ['server', 'bench/server', 'tools/scenery'];
 
 /** A problem that the developer can fix. Scripts print its message without a stack trace. */
 export class SetupError extends Error {}
