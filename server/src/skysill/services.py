@@ -41,7 +41,8 @@ async def open_services(
 ) -> AsyncIterator[Services]:
     async with AsyncExitStack() as stack:
         engine = create_pooled_engine(settings.database_url.get_secret_value())
-        stack.push_async_callback(engine.dispose)
+        repository = CacheRepository(engine, clock)
+        stack.push_async_callback(repository.close)
         clients = [
             ProviderClient(subdomain, origin, settings, clock, transport)
             for subdomain, origin in (
@@ -56,7 +57,6 @@ async def open_services(
 
         # With the origins in every key, a stand-in's replies are never served as the provider's.
         namespace = " ".join([str(CACHE_FORMAT_VERSION), *(client.origin for client in clients)])
-        repository = CacheRepository(engine, clock)
         cache = ResponseCache(repository, clock, namespace)
         stack.push_async_callback(cache.cancel_refreshes)
         stack.callback(asyncio.create_task(cache.prune_periodically()).cancel)

@@ -55,6 +55,7 @@ class CacheRepository:
         self._clock = clock
         self._retry_at = clock()
         self._success_count = 0
+        self._statement_tasks: set[asyncio.Task[Result | None]] = set()
 
     async def get_entry(self, key: bytes) -> CacheEntry | None:
         result = await self._execute(SELECT_ENTRY, {"key": key})
@@ -79,6 +80,12 @@ class CacheRepository:
     async def is_available(self) -> bool:
         return await self._execute(SELECT_ANY_KEY, {}) is not None
 
+    async def close(self) -> None:
+        """Let running statements return their connections, then close the pool."""
+        if self._statement_tasks:
+            await asyncio.wait(self._statement_tasks, timeout=STATEMENT_TIMEOUT_SECONDS)
+        await self._engine.dispose()
+
     async def _execute(self, statement: sa.Executable, parameters: dict[str, Any]) -> Result | None:
         """Return the result, or None after a failure and for RETRY_INTERVAL from then."""
         if self._clock() < self._retry_at:
@@ -86,6 +93,8 @@ class CacheRepository:
         success_count = self._success_count
         # asyncio.timeout would wait while psycopg asks the unresponsive server to cancel.
         task = asyncio.create_task(self._run_statement(statement, parameters))
+        self._statement_tasks.add(task)
+        task.add_done_callback(self._statement_tasks.discard)
         await asyncio.wait([task], timeout=STATEMENT_TIMEOUT_SECONDS)
         if task.done():
             return task.result()
