@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { WidgetPreview } from '@/components/widget/widget-preview';
 import { DAY_MS } from '@/constants/durations';
-import { buildWidgetTimeline } from '@/services/widget/build-widget-timeline';
+import { buildWidgetEntry } from '@/services/widget/build-widget-timeline';
 import type { Forecast } from '@/services/forecast/forecast';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildFormatter } from '@/test/formatter-builder';
@@ -10,7 +10,7 @@ import { buildPlace } from '@/test/place-builder';
 
 function buildEntry(forecast: Forecast | null, now = getTestInstant('09:00')) {
   const input = { place: buildPlace(), placeName: 'Vienna', formatter: buildFormatter() };
-  return buildWidgetTimeline({ ...input, forecast, now }).entries[0];
+  return buildWidgetEntry({ ...input, forecast, now });
 }
 
 describe.each(['small', 'medium'] as const)('the %s widget', (size) => {

@@ -34,7 +34,8 @@ function buildContent(input: WidgetTimelineInput, instant: number): WidgetConten
   return buildForecastContent(forecast, instant, placeName, formatter);
 }
 
-function buildEntry(input: WidgetTimelineInput, startsAt: number): WidgetEntry {
+/** One entry, for a preview that does not need the whole timeline. */
+export function buildWidgetEntry(input: WidgetTimelineInput, startsAt = input.now): WidgetEntry {
   const { place, forecast, formatter } = input;
   // Staleness and the nowcast window change just after a boundary, not on it.
   const instant = startsAt + 1;
@@ -57,11 +58,11 @@ function serializeAppearance(entry: WidgetEntry): string {
 /** Covers `now` to the end of the forecast, then asks for a refresh. Equal neighbours are merged. */
 export function buildWidgetTimeline(input: WidgetTimelineInput): WidgetTimeline {
   const { forecast, now } = input;
-  const entries: WidgetTimeline['entries'] = [buildEntry(input, now)];
+  const entries: WidgetTimeline['entries'] = [buildWidgetEntry(input)];
   let previousAppearance = serializeAppearance(entries[0]);
 
   for (const startsAt of forecast === null ? [] : getChangeInstants(forecast, now)) {
-    const entry = buildEntry(input, startsAt);
+    const entry = buildWidgetEntry(input, startsAt);
     const appearance = serializeAppearance(entry);
     if (appearance !== previousAppearance) entries.push(entry);
     previousAppearance = appearance;
