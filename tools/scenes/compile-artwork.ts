@@ -28,7 +28,7 @@ function validateSvg(svg: string, path: string): void {
   }
 }
 
-function compileSvg(path: string, idPrefix: string): string {
+function compileSvg(path: string): string {
   const text = readFileSync(path, 'utf8');
   validateSvg(text, path);
   const viewBox = /<svg[^>]*\sviewBox="([^"]+)"/.exec(text)?.[1];
@@ -42,15 +42,14 @@ function compileSvg(path: string, idPrefix: string): string {
         name: 'preset-default',
         params: {
           overrides: {
-            // These also round opacities, gradient offsets and scale factors.
-            cleanupNumericValues: { floatPrecision: 3 },
+            // These also round opacities, gradient offsets and scale factors. react-native-svg
+            // rejects a gradient offset without its leading zero.
+            cleanupNumericValues: { floatPrecision: 3, leadingZero: false },
             convertTransform: { floatPrecision: 3 },
           },
         },
       },
       'removeDimensions',
-      // Ids are global to a document, and a browser shows all layers in one.
-      { name: 'prefixIds', params: { prefix: idPrefix, delim: '' } },
     ],
   });
   // Single quotes need no escaping in the timeline's JSON.
@@ -74,8 +73,8 @@ export function listArtworkDirectories(): string[] {
 export function compileArtwork(directoryName: string): GeneratedModule {
   const directory = join(ARTWORK_DIRECTORY, directoryName);
   const fileNames = readdirSync(directory).filter((name) => name.endsWith('.svg'));
-  const entries = fileNames.sort().map((fileName, index) => {
-    const artwork = compileSvg(join(directory, fileName), `${directoryName.slice(0, 3)}${index}`);
+  const entries = fileNames.sort().map((fileName) => {
+    const artwork = compileSvg(join(directory, fileName));
     return `  ${toCamelCase(basename(fileName, '.svg'))}: ${artwork},\n`;
   });
   return {

@@ -3,16 +3,9 @@ import { pathToFileURL } from 'node:url';
 
 import { formatColor, parseColor } from '@/services/scene/color';
 import { applyPalette, formatCssGradient } from '@/services/scene/palette';
-import type {
-  Caption,
-  Layer,
-  Palette,
-  SceneFrame,
-  Source,
-  TrackProperty,
-} from '@/services/scene/scene-format';
+import type { Caption, Layer, Palette, SceneFrame, Source } from '@/services/scene/scene-format';
 import { getCaptionLayout, getSceneLayout, type Viewport } from '@/services/scene/scene-layout';
-import { advancePhase, evaluateKeyframes } from '@/services/scene/tracks';
+import { advancePhases, getLayerPose, listTrackTimings } from '@/services/scene/tracks';
 
 const IMAGE_DIRECTORY = 'assets/scenes/realistic';
 
@@ -25,14 +18,8 @@ function getCssImage(source: Source, palette: Palette): string {
 }
 
 function renderLayer(layer: Layer, palette: Palette, scale: number, elapsedMs: number): string {
-  function getValue(property: TrackProperty, defaultValue: number): number {
-    const track = layer.tracks.find((candidate) => candidate.property === property);
-    if (!track) return defaultValue;
-    return evaluateKeyframes(
-      track.keyframes,
-      advancePhase(track.phase, elapsedMs, track.durationMs),
-    );
-  }
+  const phases = advancePhases({}, listTrackTimings([layer]), elapsedMs);
+  const pose = getLayerPose(layer.id, layer.tracks, phases);
   const toPixels = (...lengths: readonly number[]): string =>
     lengths.map((length) => `${length * scale}px`).join(' ');
 
@@ -42,10 +29,10 @@ function renderLayer(layer: Layer, palette: Palette, scale: number, elapsedMs: n
   return `<div style="position:absolute; left:${toPixels(x)}; top:${toPixels(y)};
     width:${toPixels(width)}; height:${toPixels(height)};
     background:${getCssImage(layer.source, palette)} 0 0 / ${size};
-    opacity:${layer.opacity * getValue('opacity', 1)};
+    opacity:${layer.opacity * pose.opacity};
     transform-origin:${toPixels(pivotX - x, pivotY - y)};
-    translate:${toPixels(getValue('translateX', 0), getValue('translateY', 0))};
-    rotate:${getValue('rotate', 0)}deg"></div>`;
+    translate:${toPixels(pose.translateX, pose.translateY)};
+    rotate:${pose.rotate}deg"></div>`;
 }
 
 function renderCaption({ temperature, line, style }: Caption, viewport: Viewport): string {

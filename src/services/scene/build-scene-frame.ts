@@ -3,9 +3,9 @@ import type { Formatter } from '@/lib/formatter';
 
 import { getCaptionStyle } from './caption-style';
 import { getCaptionText } from './caption-text';
-import type { Scene, SceneComposition, ScenePicture } from './scene';
-import { getSceneConditions, type SceneMoment } from './scene-conditions';
-import type { Caption, SceneFrame } from './scene-format';
+import type { Scene, SceneComposition } from './scene';
+import { getSceneAdvice, getSceneConditions, type SceneMoment } from './scene-conditions';
+import type { SceneFrame } from './scene-format';
 
 export type SceneFrameInput = SceneMoment & {
   scene: Scene;
@@ -13,20 +13,20 @@ export type SceneFrameInput = SceneMoment & {
   formatter: Formatter;
 };
 
-export function buildCaption(input: SceneFrameInput, picture: ScenePicture): Caption | null {
-  const { composition, forecast, now, formatter } = input;
-  if (composition.type !== 'full' || !composition.captionPosition || !forecast) return null;
-  const text = getCaptionText(forecast, now, formatter);
-  if (!text) return null;
-  const isRtl = isRightToLeft(formatter.language);
-  return {
-    ...text,
-    style: getCaptionStyle(composition.captionPosition, isRtl, picture.topCaptionBackdrops),
-  };
-}
-
 export function buildSceneFrame(input: SceneFrameInput): SceneFrame {
-  const picture = input.scene.buildPicture(getSceneConditions(input), input.composition);
+  const { scene, composition, forecast, now, formatter } = input;
+  const advice = getSceneAdvice(input);
+  const picture = scene.buildPicture(getSceneConditions(input, advice), composition);
   const { crop, palette, layers } = picture;
-  return { startsAt: input.now, crop, palette, layers, caption: buildCaption(input, picture) };
+  const frame: SceneFrame = { startsAt: now, crop, palette, layers, caption: null };
+
+  const position = composition.type === 'full' ? composition.captionPosition : null;
+  const text = position && forecast && advice && getCaptionText(forecast, now, advice, formatter);
+  if (!text) return frame;
+  const style = getCaptionStyle(
+    position,
+    isRightToLeft(formatter.language),
+    picture.topCaptionBackdrops,
+  );
+  return { ...frame, caption: { ...text, style } };
 }

@@ -1,5 +1,7 @@
 import type { Outfit } from '@/constants/outfits';
 import { getLocalDate } from '@/lib/local-time';
+import { getOutfitAdvice, type OutfitAdvice } from '@/services/advice/outfit';
+import { getUmbrellaAdvice, type UmbrellaAdvice } from '@/services/advice/umbrella';
 import type { Forecast } from '@/services/forecast/forecast';
 import { getDailyRow } from '@/services/forecast/forecast-rows';
 import type { Coordinates } from '@/services/places/place';
@@ -31,7 +33,24 @@ export type SceneMoment = {
   now: number;
 };
 
-const DEFAULT_CHARACTER: CharacterState = { outfit: 'layers', umbrella: 'absent' };
+export type SceneAdvice = { umbrella: UmbrellaAdvice; outfit: OutfitAdvice | null };
+
+const DEFAULT_OUTFIT: Outfit = 'layers';
+
+export function getSceneAdvice({ forecast, now }: SceneMoment): SceneAdvice | null {
+  if (!forecast) return null;
+  return { umbrella: getUmbrellaAdvice(forecast, now), outfit: getOutfitAdvice(forecast, now) };
+}
+
+function getUmbrellaState(
+  advice: UmbrellaAdvice | undefined,
+  weather: SceneWeather,
+): CharacterState['umbrella'] {
+  if (weather.rain > 0) return 'open';
+  // For snow the advice is to dress for it, and names no umbrella.
+  if (advice?.precipitationType !== 'rain') return 'absent';
+  return advice.verdict === 'take' || advice.verdict === 'maybe' ? 'closed' : 'absent';
+}
 
 export function getSunState({ place, forecast, now }: SceneMoment): SunState {
   const day = forecast && getDailyRow(forecast, getLocalDate(now, forecast.utcOffsets));
@@ -42,13 +61,19 @@ export function getSunState({ place, forecast, now }: SceneMoment): SunState {
   return getSunStateFromClock(-60 * new Date(now).getTimezoneOffset(), now);
 }
 
-export function getSceneConditions(moment: SceneMoment): SceneConditions {
+export function getSceneConditions(
+  moment: SceneMoment,
+  advice: SceneAdvice | null,
+): SceneConditions {
   const { place, forecast, now } = moment;
   const weather = forecast ? getSceneWeather(forecast, now) : NO_WEATHER;
   return {
     sun: getSunState(moment),
     moon: getMoonState(place?.latitude ?? 0, now),
     weather,
-    character: { ...DEFAULT_CHARACTER, umbrella: weather.rain > 0 ? 'open' : 'absent' },
+    character: {
+      outfit: advice?.outfit?.outfit ?? DEFAULT_OUTFIT,
+      umbrella: getUmbrellaState(advice?.umbrella, weather),
+    },
   };
 }

@@ -1,4 +1,4 @@
-import type { Keyframe, Track, TrackProperty } from './scene-format';
+import type { Keyframe, Layer, Track, TrackProperty } from './scene-format';
 import { quantize } from './scene-math';
 
 type TrackRange = { from: number; to: number; durationMs: number; phase?: number };
@@ -30,12 +30,43 @@ export function createOscillatingTrack(
   return { property, durationMs: Math.round(durationMs), phase, keyframes };
 }
 
-export function advancePhase(phase: number, elapsedMs: number, durationMs: number): number {
+/** The running phase of each track, by layer id and property. A missing track is at its initial phase. */
+export type TrackPhases = Readonly<Record<string, number>>;
+
+export type TrackTiming = Pick<Track, 'durationMs' | 'phase'> & { key: string };
+
+export type LayerPose = Record<TrackProperty, number>;
+
+function getTrackKey(layerId: string, property: TrackProperty): string {
   'worklet';
-  return (phase + elapsedMs / durationMs) % 1;
+  return `${layerId}/${property}`;
 }
 
-export function evaluateKeyframes(keyframes: readonly Keyframe[], phase: number): number {
+export function listTrackTimings(layers: readonly Pick<Layer, 'id' | 'tracks'>[]): TrackTiming[] {
+  return layers.flatMap(({ id, tracks }) =>
+    tracks.map(({ property, durationMs, phase }) => ({
+      key: getTrackKey(id, property),
+      durationMs,
+      phase,
+    })),
+  );
+}
+
+/** A track keeps its running phase when its duration changes. Tracks not in `timings` are dropped. */
+export function advancePhases(
+  phases: TrackPhases,
+  timings: readonly TrackTiming[],
+  elapsedMs: number,
+): TrackPhases {
+  'worklet';
+  const nextPhases: Record<string, number> = {};
+  for (const { key, durationMs, phase } of timings) {
+    nextPhases[key] = ((phases[key] ?? phase) + elapsedMs / durationMs) % 1;
+  }
+  return nextPhases;
+}
+
+function evaluateKeyframes(keyframes: readonly Keyframe[], phase: number): number {
   'worklet';
   let previousOffset = 0;
   let previousValue = 0;
@@ -48,4 +79,29 @@ export function evaluateKeyframes(keyframes: readonly Keyframe[], phase: number)
     previousValue = value;
   }
   return previousValue;
+}
+
+export function getLayerPose(
+  layerId: string,
+  tracks: readonly Track[],
+  phases: TrackPhases,
+): LayerPose {
+  'worklet';
+  const pose: LayerPose = { translateX: 0, translateY: 0, rotate: 0, opacity: 1 };
+  for (const { property, phase, keyframes } of tracks) {
+    pose[property] = evaluateKeyframes(keyframes, phases[getTrackKey(layerId, property)] ?? phase);
+  }
+  return pose;
+}
+
+/** Replaces the tracks of `layer` with their initial pose. Rotation has no static form and is dropped. */
+export function freezeLayer(layer: Layer): Layer {
+  const { translateX, translateY, opacity } = getLayerPose(layer.id, layer.tracks, {});
+  const [x, y, width, height] = layer.rect;
+  return {
+    ...layer,
+    rect: [Math.round(x + translateX), Math.round(y + translateY), width, height],
+    opacity: quantize(layer.opacity * opacity, 100),
+    tracks: [],
+  };
 }

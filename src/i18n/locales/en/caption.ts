@@ -1,1 +1,51 @@
-export const caption = {};
+export const caption = {
+  // The wallpaper's line: a `sky` or `severe` sentence, then a sentence from `advice`. Neither has a full stop.
+  line: '{{sky}}. {{detail}}.',
+  sky: {
+    morning: {
+      sunny: 'A bright morning',
+      clear: 'A clear morning',
+      partlyCloudy: 'A few clouds this morning',
+      overcast: 'A grey morning',
+      fog: 'A foggy morning',
+      rain: 'A wet morning',
+      snow: 'A snowy morning',
+    },
+    afternoon: {
+      sunny: 'A sunny afternoon',
+      clear: 'A clear afternoon',
+      partlyCloudy: 'A few clouds this afternoon',
+      overcast: 'A grey afternoon',
+      fog: 'A foggy afternoon',
+      rain: 'A wet afternoon',
+      snow: 'A snowy afternoon',
+    },
+    evening: {
+      sunny: 'A fine evening',
+      clear: 'A clear evening',
+      partlyCloudy: 'A few clouds this evening',
+      overcast: 'A cloudy evening',
+      fog: 'A foggy evening',
+      rain: 'A wet evening',
+      snow: 'A snowy evening',
+    },
+    night: {
+      sunny: 'A light night',
+      clear: 'A clear night',
+      partlyCloudy: 'A few clouds tonight',
+      overcast: 'A cloudy night',
+      fog: 'A foggy night',
+      rain: 'A wet night',
+      snow: 'A snowy night',
+    },
+  },
+  severe: {
+    thunder: 'Thunder about, best stay in',
+    freezingRain: 'Freezing rain, watch your step',
+    heavyRain: 'It is pouring',
+    heavySnow: 'Heavy snow, allow extra time',
+    wind: 'Strong wind, hold on to your hat',
+    heat: 'Very hot, keep to the shade',
+    cold: 'Bitterly cold',
+  },
+};
