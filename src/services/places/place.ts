@@ -8,9 +8,9 @@ export const placeSchema = z.object({
   id: z.string().min(1),
   /** International spelling. Empty for a current location that could not be labelled. */
   name: z.string(),
-  /** Spelling in `nameLanguage`. */
+  /** Spelling in `nameLanguage`, or in the device language if that is null. */
   localName: z.string(),
-  nameLanguage: z.string(),
+  nameLanguage: z.string().nullable(),
   admin1: z.string().nullable(),
   countryCode: z.string().nullable(),
   latitude: z.number().min(-90).max(90),

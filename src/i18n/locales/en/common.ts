@@ -1,1 +1,25 @@
-export const common = {};
+export const common = {
+  tabs: {
+    today: 'Today',
+    forecast: 'Forecast',
+    places: 'Places',
+    wallpaper: 'Wallpaper',
+    settings: 'Settings',
+  },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  loading: 'Loading',
+  now: 'Now',
+  tryAgain: 'Try again',
+  openSettings: 'Open settings',
+  useMyLocation: 'Use my location',
+  locating: 'Finding your location',
+  saveFailed: 'That could not be saved. Free up some storage and try again.',
+  planningNotice: 'For everyday planning; not an emergency warning service.',
+  providerCredit: 'Weather data by Open-Meteo.com',
+  failure: {
+    title: 'Something went wrong',
+    description: 'Your places and settings have not been changed.',
+  },
+};

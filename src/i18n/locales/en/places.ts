@@ -1,1 +1,15 @@
-export const places = {};
+export const places = {
+  currentLocation: 'Current location',
+  add: 'Add a place',
+  count: '{{used}} of {{limit}}',
+  hint: 'Drag the handle to reorder. Swipe a place to delete it.',
+  singleHint: 'Add the places you travel to, then swipe between them on Today.',
+  noForecast: 'No forecast yet',
+  rowLabel: '{{name}}, {{time}}, {{temperature}}. {{verdict}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  delete: 'Delete',
+  deleted: '{{name}} deleted',
+  undo: 'Undo',
+  locationDescription: 'Follows you when you travel',
+};

@@ -1,0 +1,92 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ProviderCredit } from '@/components/layout/provider-credit';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { Forecast } from '@/services/forecast/forecast';
+import { buildForecastList, type ForecastListItem } from '@/services/forecast/forecast-list';
+import { useNow } from '@/stores/device-store';
+
+import { ForecastListRow } from './forecast-list-row';
+
+const SECTIONS = ['hours', 'days'] as const;
+
+type Section = (typeof SECTIONS)[number];
+
+/** The week is shorter than a tall screen, so it counts as current while any day is in view. */
+function getVisibleSection(visibleItems: ForecastListItem[]): Section {
+  return visibleItems.some((item) => item.kind === 'day') ? 'days' : 'hours';
+}
+
+interface ForecastListProps {
+  forecast: Forecast;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function ForecastList({
+  forecast,
+  isRefreshing,
+  onRefresh,
+}: ForecastListProps): ReactElement {
+  const { t } = useFormatter();
+  const now = useNow();
+  const items = useMemo(() => buildForecastList(forecast, now), [forecast, now]);
+  const listRef = useRef<FlashListRef<ForecastListItem>>(null);
+  const [section, setSection] = useState<Section>('hours');
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+
+  function scrollToSection(target: Section): void {
+    setSection(target);
+    const index = target === 'hours' ? 0 : items.findIndex((item) => item.kind === 'weekHeader');
+    void listRef.current?.scrollToIndex({ index });
+  }
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={ClockAlert}
+        title={t('forecast.expired.title')}
+        description={t('forecast.expired.description')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="px-3 pb-1">
+        <SegmentedControl
+          label={t('common.tabs.forecast')}
+          options={SECTIONS.map((value) => ({ value, label: t(`forecast.sections.${value}`) }))}
+          value={section}
+          onChange={scrollToSection}
+          testID="forecast-section"
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setSection(getVisibleSection(viewableItems.map(({ item }) => item)))
+        }
+        ListFooterComponent={ProviderCredit}
+        renderItem={({ item }) => (
+          <ForecastListRow
+            item={item}
+            forecast={forecast}
+            isExpanded={item.key === expandedKey}
+            onToggle={() => setExpandedKey(item.key === expandedKey ? null : item.key)}
+          />
+        )}
+      />
+    </>
+  );
+}

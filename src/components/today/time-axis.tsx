@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const MAX_SEGMENT_COUNT = 4;
+/** A label nearer to the end than this fraction of the axis would collide with the last label. */
+const MIN_END_DISTANCE = 0.22;
+
+function AxisLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text variant="caption" maxFontSizeMultiplier={1.15} className="text-[12px] tabular-nums">
+      {label}
+    </Text>
+  );
+}
+
+interface TimeAxisProps {
+  /** The start of each bar. */
+  times: number[];
+  /** The end of the last bar. */
+  endsAt: number;
+  formatLabel: (instant: number) => string;
+}
+
+/** Labels a row of equal bars. Each label is centred on the edge at which its time begins. */
+export function TimeAxis({ times, endsAt, formatLabel }: TimeAxisProps): ReactElement {
+  const { t } = useFormatter();
+  const step = Math.ceil(times.length / MAX_SEGMENT_COUNT);
+  const ticks = times
+    .map((time, index) => ({ time, index, fraction: index / times.length }))
+    .filter(
+      ({ index, fraction }) => index > 0 && index % step === 0 && fraction <= 1 - MIN_END_DISTANCE,
+    );
+
+  return (
+    <View className="mt-1 flex-row justify-between">
+      <AxisLabel label={t('common.now')} />
+      {ticks.map(({ time, fraction }) => (
+        <View
+          key={time}
+          className="absolute -ms-12 w-24 items-center"
+          style={{ insetInlineStart: `${fraction * 100}%` }}
+        >
+          <AxisLabel label={formatLabel(time)} />
+        </View>
+      ))}
+      <AxisLabel label={formatLabel(endsAt)} />
+    </View>
+  );
+}

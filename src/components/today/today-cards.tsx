@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ForecastBanner } from '@/components/forecast/forecast-banner';
+import { ProviderCredit } from '@/components/layout/provider-credit';
+import { Text } from '@/components/ui/text';
+import type { ForecastState } from '@/hooks/use-forecast';
+import { useFormatter } from '@/hooks/use-formatter';
+import { getAdvice } from '@/services/advice/advice';
+import type { Forecast } from '@/services/forecast/forecast';
+import { describeUpdateTime } from '@/services/forecast/update-time';
+import { useNow } from '@/stores/device-store';
+
+import { AdviceCard } from './advice-card';
+import { AirQualityCard } from './air-quality-card';
+import { DayTileRow } from './day-tiles';
+import { NowcastCard } from './nowcast-card';
+import { TipCard } from './tip-card';
+
+interface TodayCardsProps {
+  forecast: Forecast;
+  state: ForecastState;
+}
+
+export function TodayCards({ forecast, state }: TodayCardsProps): ReactElement {
+  const formatter = useFormatter();
+  const now = useNow();
+  const advice = useMemo(() => getAdvice(forecast, now), [forecast, now]);
+  return (
+    <>
+      <ForecastBanner state={state} />
+      <AdviceCard advice={advice} isRefreshing={state.isRefreshing} onRefresh={state.refresh} />
+      <DayTileRow tiles={advice.tiles} />
+      <NowcastCard nowcast={advice.nowcast} />
+      {advice.airQuality && <AirQualityCard airQuality={advice.airQuality} />}
+      {advice.tip && <TipCard tip={advice.tip} />}
+      <View className="px-4 pt-2">
+        {!state.failure && (
+          <Text variant="caption" className="text-center">
+            {describeUpdateTime(forecast, now, formatter)}
+          </Text>
+        )}
+        <Text variant="caption" className="text-center">
+          {formatter.t('common.planningNotice')}
+        </Text>
+        <ProviderCredit />
+      </View>
+    </>
+  );
+}

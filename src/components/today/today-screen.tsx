@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeaderScene } from '@/components/layout/header-scene';
+import { LightStatusBar } from '@/components/layout/light-status-bar';
+import type { Place } from '@/services/places/place';
+import { selectPlace } from '@/services/places/places.service';
+import { useForecastEntry } from '@/stores/forecast-store';
+import { usePlaces } from '@/stores/places-store';
+import { reportSaveFailure } from '@/stores/toast-store';
+
+import { PlacePager } from './place-pager';
+import { TodayPage } from './today-page';
+
+const SCENE_HEIGHT_FRACTION = 0.45;
+
+export function TodayScreen({ place }: { place: Place }): ReactElement {
+  const places = usePlaces();
+  const { forecast } = useForecastEntry(place);
+  const insets = useSafeAreaInsets();
+  const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <LightStatusBar />
+      <HeaderScene place={place} forecast={forecast} height={sceneHeight} />
+      <PlacePager
+        places={places}
+        selectedIndex={places.indexOf(place)}
+        onSelect={({ id }) => void selectPlace(id).catch(reportSaveFailure)}
+        renderPage={(pagePlace) => (
+          <TodayPage place={pagePlace} headerHeight={sceneHeight - insets.top} />
+        )}
+      />
+    </View>
+  );
+}

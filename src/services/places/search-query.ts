@@ -1,0 +1,14 @@
+const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 100;
+
+export type SearchQuery =
+  | { kind: 'tooShort' }
+  | { kind: 'tooLong' }
+  | { kind: 'valid'; name: string };
+
+/** Composes the text first, so that decomposed Hangul counts by syllable. */
+export function parseSearchQuery(text: string): SearchQuery {
+  const name = text.normalize('NFC').trim();
+  if (name.length < MIN_QUERY_LENGTH) return { kind: 'tooShort' };
+  return name.length > MAX_QUERY_LENGTH ? { kind: 'tooLong' } : { kind: 'valid', name };
+}

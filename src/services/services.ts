@@ -1,0 +1,16 @@
+import type { Clock } from './clock/clock';
+import type { LocationProvider } from './location/location-provider';
+import type { NetworkStatus } from './network/network-status';
+
+export interface LayoutDirectionHost {
+  /** Sets the direction of native views. On a phone, a change reloads the app. */
+  setRightToLeft(isRightToLeft: boolean): void;
+}
+
+/** The device boundaries. Each entry point passes its own implementations to `Root`. */
+export interface Services {
+  clock: Clock;
+  network: NetworkStatus;
+  location: LocationProvider;
+  layoutDirection: LayoutDirectionHost;
+}

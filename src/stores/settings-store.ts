@@ -1,0 +1,5 @@
+import { settingsRepo } from '@/services/settings/settings.repo';
+
+import { createRecordStore } from './record-store';
+
+export const useSettingsStore = createRecordStore(settingsRepo);
