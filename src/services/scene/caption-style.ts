@@ -1,7 +1,7 @@
 import { formatColor, getOverlayOpacity, parseColor, type Rgb, WHITE } from './color';
 import type { CaptionPosition, CaptionStyle } from './scene-format';
 
-const NAVY = parseColor('#0a1730');
+export const NAVY = parseColor('#0a1730');
 
 function createStyle(
   textColor: Rgb,

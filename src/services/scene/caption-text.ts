@@ -20,6 +20,8 @@ type DayPeriod = keyof typeof en.caption.sky;
 type SkyKind = keyof typeof en.caption.sky.morning;
 type SevereKind = keyof typeof en.caption.severe;
 
+/** What a line of the caption holds in an alphabetic script, besides punctuation. */
+const LINE_CHARACTER_COUNT = 36;
 const PARTLY_CLOUDY_CODE = 2;
 const SEVERE_WIND_KMH = 50;
 const SEVERE_HEAT_CELSIUS = 33;
@@ -86,6 +88,13 @@ function describeDetail(
   return describeOutfit({ ...outfit, shouldLayerUp: false }, formatter);
 }
 
+/** Breaks between the sentences when they need two lines and each fits on one. */
+function joinSentences(sky: string, detail: string, { t }: Formatter): string {
+  const needsTwoLines = sky.length + detail.length > LINE_CHARACTER_COUNT;
+  const fitsEach = Math.max(sky.length, detail.length) <= LINE_CHARACTER_COUNT;
+  return t(needsTwoLines && fitsEach ? 'caption.twoLines' : 'caption.line', { sky, detail });
+}
+
 /** Returns null outside the forecast. */
 export function getCaptionText(
   forecast: Forecast,
@@ -101,6 +110,6 @@ export function getCaptionText(
   const detail = describeDetail(forecast, advice, period, formatter);
   return {
     temperature: formatter.formatTemperature(conditions.temperature),
-    line: sky === null ? detail : formatter.t('caption.line', { sky, detail }),
+    line: sky === null ? detail : joinSentences(sky, detail, formatter),
   };
 }

@@ -39,12 +39,12 @@ const PRESETS = {
   goldenMorning: createLighting(['#3c7acb', '#86b6e6', '#dcd8dc', '#ffe9bb'], ['#fff0d2', '#a9abd4'], ['#fff5e4', '#d4c2d8']),
   goldenEvening: createLighting(['#3d6cbd', '#8fa9dc', '#f4cbb0', '#ffdc92'], ['#ffe2b2', '#a89bc6'], ['#ffedcf', '#dcb0bd']),
   day:           createLighting(['#2077de', '#55a9f1', '#98d2f9', '#dff3fc'], ['#fffdf6', '#b0bde2'], ['#ffffff', '#c3dbf5']),
-  overcast:      createLighting(['#7f95b2', '#a3b6cb', '#c3d0dc', '#e0e6e8'], ['#e6eaee', '#b2bdd0'], ['#e4eaf1', '#9dadc4']),
-  rain:          createLighting(['#34475f', '#4f657f', '#7b91a5', '#a9bac3'], ['#bccadb', '#8c9dba'], ['#64798f', '#3b4d66']),
-  thunder:       createLighting(['#1a1d36', '#31365a', '#565d7e', '#8f96a3'], ['#9aa3c2', '#6a739c'], ['#50567c', '#24284a']),
-  snow:          createLighting(['#8597ba', '#a0b0cd', '#bfcadf', '#e2e6f0'], ['#f1f4fc', '#b9c5e2'], ['#d5ddec', '#97a7c6']),
+  overcast:      createLighting(['#7f96b6', '#9db2cb', '#c3d0dc', '#e9ebe4'], ['#e6eaee', '#b2bdd0'], ['#e9eef5', '#94a7c2']),
+  rain:          createLighting(['#34475f', '#4f657f', '#7b91a5', '#a9bac3'], ['#bccadb', '#8c9dba'], ['#657c96', '#364861']),
+  thunder:       createLighting(['#1a1d36', '#31365a', '#565d7e', '#8f96a3'], ['#9aa3c2', '#6a739c'], ['#545a84', '#1f2242']),
+  snow:          createLighting(['#7489b6', '#8c9fc6', '#b4c1dd', '#e4e6f1'], ['#fbfcff', '#b9c5e6'], ['#bcc8e2', '#8396c0']),
   fog:           createLighting(['#9fb1c2', '#bcc9d3', '#d6dde0', '#e6e9e6'], ['#e8ecec', '#bcc6d2'], ['#e4e9ec', '#bcc8d3']),
-  overcastNight: createLighting(['#0b1022', '#171f39', '#27324f', '#414d6b'], ['#5f6f9f', '#3d4977'], ['#343f60', '#171e38']),
+  overcastNight: createLighting(['#0b1022', '#171f39', '#27324f', '#414d6b'], ['#5f6f9f', '#3d4977'], ['#39466b', '#151b34']),
 };
 
 function mixLighting(from: Lighting, to: Lighting, amount: number): Lighting {
@@ -76,7 +76,7 @@ function getOvercastDayLighting(weather: SceneWeather): Lighting {
   if (weather.hasThunder) return PRESETS.thunder;
   if (weather.snow > 0) return PRESETS.snow;
   if (weather.rain > 0)
-    return mixLighting(PRESETS.overcast, PRESETS.rain, 0.7 + 0.3 * weather.rain);
+    return mixLighting(PRESETS.overcast, PRESETS.rain, 0.76 + 0.24 * weather.rain);
   return weather.fog > 0 ? PRESETS.fog : PRESETS.overcast;
 }
 
@@ -85,5 +85,5 @@ export function getLighting(sun: SunState, weather: SceneWeather): Lighting {
   const overcast = mixLighting(PRESETS.overcastNight, getOvercastDayLighting(weather), daylight);
   // Some of the colour of sunrise and sunset shows through any cloud.
   const twilight = 1 - getFraction(Math.abs(sun.level), 0, 1);
-  return mixLighting(getClearLighting(sun), overcast, weather.overcast * (0.96 - 0.22 * twilight));
+  return mixLighting(getClearLighting(sun), overcast, weather.overcast * (1 - 0.26 * twilight));
 }

@@ -1,7 +1,8 @@
-import type { Translation } from '../../translation';
+import type { Translation } from '@/i18n/translation';
 
 export const caption: Translation<'caption'> = {
   line: '{{sky}}. {{detail}}.',
+  twoLines: '{{sky}}.\n{{detail}}.',
   sky: {
     morning: {
       sunny: 'صباح مشرق',

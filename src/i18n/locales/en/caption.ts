@@ -1,6 +1,7 @@
 export const caption = {
   // The wallpaper's line: a `sky` or `severe` sentence, then a sentence from `advice`. Neither has a full stop.
   line: '{{sky}}. {{detail}}.',
+  twoLines: '{{sky}}.\n{{detail}}.',
   sky: {
     morning: {
       sunny: 'A bright morning',

@@ -9,8 +9,8 @@ import { createArtSource, createSvgSource } from './svg-source';
 
 const SUN_SIZE = 300;
 const MOON_SIZE = 136;
-export const SUN_GLOW_RADIUS = 520;
-export const MOON_GLOW_RADIUS = 300;
+const SUN_GLOW_RADIUS = 520;
+const MOON_GLOW_RADIUS = 300;
 const HEADER_GLOW_RADIUS = 300;
 const STAR_FIELD_SIZE: Size = [SCENE_WIDTH, 1200];
 
@@ -23,7 +23,7 @@ function getArcPoint({ scene, composition, crop, sun }: StoryContext, height: nu
   const skylineY = interpolate(scene.sunrise[1], scene.sunset[1], sun.arcProgress);
   if (composition.type === 'header') {
     const x = interpolate(1170, 1250, sun.arcProgress);
-    const y = interpolate(skylineY - 120, crop[1] + 330, height);
+    const y = interpolate(skylineY - 120, crop[1] + 320, height);
     return [Math.round(composition.isRtl ? SCENE_WIDTH - x : x), Math.round(y)];
   }
   const topY = composition.captionPosition === 'top' ? 990 : 620;
@@ -89,7 +89,7 @@ const MOON_CRATERS = [
 
 export function buildMoonLayers(context: StoryContext): Layer[] {
   const { sun, moon, weather } = context;
-  const opacity = quantize(getFraction(sun.level, -0.2, -0.8) * (1 - weather.overcast), 10);
+  const opacity = quantize(getFraction(sun.level, -0.2, -0.5) * (1 - weather.overcast), 10);
   if (opacity === 0) return [];
 
   const center = getArcPoint(context, interpolate(0.8, 1, sun.arcHeight));

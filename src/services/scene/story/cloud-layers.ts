@@ -23,24 +23,24 @@ const CLOUDS: readonly Cloud[] = [
   { art: art.cloudWisp,  width: 620, y: { open: 1090, aroundCaption: 1090, header: 760 }, speed: 0.4,  phase: 0.36, minCover: 0.25 },
   { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: 640 }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
   { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 540 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
-  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 400 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
-  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 430 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
-  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 150 }, speed: 1,    phase: 0.33, minCover: 0.5 },
-  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: 40 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
+  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 480 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
+  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 90 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
+  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 400 }, speed: 1,    phase: 0.33, minCover: 0.5 },
+  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: 10 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
 ];
 
-/** Back to front: the lowest deck is the farthest. */
+/** From the top of the sky down. The lower banks are farther away, so smaller and slower. */
 const DECKS = [
-  { art: art.deckFar, y: 0.27, height: 0.2, speed: 0.4, phase: 0.1 },
-  { art: art.deckMiddle, y: 0.1, height: 0.25, speed: 0.7, phase: 0.55 },
-  { art: art.deckNear, y: -0.02, height: 0.22, speed: 1.1, phase: 0.3 },
+  { art: art.deckNear, y: { full: -130, header: -170 }, speed: 1.1, phase: 0.3 },
+  { art: art.deckMiddle, y: { full: 360, header: 170 }, speed: 0.7, phase: 0.55 },
+  { art: art.deckFar, y: { full: 820, header: 520 }, speed: 0.4, phase: 0.1 },
 ];
 
 /** Where a cloud's leading edge may come to in the header without touching the text. */
 const HEADER_CLOUD_START_X = 860;
 
 /** The time to drift `distance` units. Clouds keep moving slowly in still air. */
-export function getDriftDurationMs(distance: number, speed: number, windSpeedKmh: number): number {
+function getDriftDurationMs(distance: number, speed: number, windSpeedKmh: number): number {
   const unitsPerSecond = speed * (5 + 0.8 * windSpeedKmh);
   return (1000 * distance) / unitsPerSecond;
 }
@@ -92,27 +92,24 @@ function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): La
 
 export function buildCloudLayers(context: StoryContext): Layer[] {
   const { cloudCover, overcast } = context.weather;
-  // Under a deck only the low clouds show.
-  const clouds = overcast > 0 ? CLOUDS.slice(0, 4) : CLOUDS;
-  return clouds.flatMap((cloud, index) =>
+  if (overcast > 0) return [];
+  return CLOUDS.flatMap((cloud, index) =>
     cloudCover >= cloud.minCover ? [buildCloudLayer(cloud, index, context)] : [],
   );
 }
 
-export function buildDeckLayers({ weather, crop }: StoryContext): Layer[] {
+export function buildDeckLayers({ weather, crop, composition }: StoryContext): Layer[] {
   if (weather.overcast === 0 || weather.fog > 0) return [];
-  const [, cropTop, , cropHeight] = crop;
-  return DECKS.map(({ art: deckArt, y, height, speed, phase }, index) => {
-    const tileWidth = deckArt.rect[2];
-    const tileHeight = Math.round(height * cropHeight * (cropTop > 0 ? 1.25 : 1));
-    const durationMs = getDriftDurationMs(tileWidth, speed, weather.windSpeedKmh);
+  return DECKS.map(({ art: deckArt, y, speed, phase }, index) => {
+    const [, , width, height] = deckArt.rect;
+    const durationMs = getDriftDurationMs(width, speed, weather.windSpeedKmh);
     return {
       id: `deck-${index}`,
-      source: createArtSource(deckArt, 0.6),
-      rect: [-tileWidth, Math.round(cropTop + y * cropHeight), 2 * tileWidth, tileHeight],
-      tile: [tileWidth, tileHeight],
+      source: createArtSource(deckArt, 0.65),
+      rect: [-width, crop[1] + y[composition.type], 2 * width, height],
+      tile: [width, height],
       opacity: 1,
-      tracks: [createLinearTrack('translateX', { from: 0, to: tileWidth, durationMs, phase })],
+      tracks: [createLinearTrack('translateX', { from: 0, to: width, durationMs, phase })],
     };
   });
 }

@@ -1,3 +1,4 @@
+import { buildCaptionScrim, type CaptionScrim } from '../caption-scrim';
 import { mixColors, type Rgb } from '../color';
 import { buildHeaderScrim, getScrimColor } from '../header-scrim';
 import { HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
@@ -7,16 +8,11 @@ import { getLighting, type Lighting } from '../sky-lighting';
 import { buildFlashLayers, FLASH_OPACITY } from './atmosphere-layers';
 import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
 import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
-import type { MaterialSlot } from './materials';
+import { buildBirdLayers, buildGustLayers, buildShootingStarLayers } from './passing-layers';
 import { buildPlaneLayers } from './plane-layers';
 import { buildPrecipitationLayers } from './precipitation-layers';
 import type { StoryContext } from './story-context';
-import {
-  buildStoryPalette,
-  getSunGlowColor,
-  LIGHTNING_COLOR,
-  resolveSceneSlots,
-} from './story-palette';
+import { createPaletteBuilder, getSunGlowColor, LIGHTNING_COLOR } from './story-palette';
 import type { StorySceneDefinition } from './story-scene';
 
 const HEADER_CROP_HEIGHT = 1480;
@@ -78,47 +74,59 @@ function getBackdrops(
   ];
 }
 
-function buildScrimLayers(context: StoryContext, lighting: Lighting): Layer[] {
-  if (context.composition.type !== 'header') return [];
-  const [, top, , height] = context.crop;
-  const backdrops = getBackdrops(top, top + height * HEADER_TEXT_AREA.height, context, lighting);
-  return [buildHeaderScrim(context.crop, getScrimColor(lighting.skyTop), backdrops)];
+/** Adjusts the sky behind whatever text the composition puts on it. */
+function buildScrim(context: StoryContext, lighting: Lighting): CaptionScrim {
+  const { composition, crop } = context;
+  if (composition.type === 'header') {
+    const textBottom = crop[1] + crop[3] * HEADER_TEXT_AREA.height;
+    const backdrops = getBackdrops(crop[1], textBottom, context, lighting);
+    return {
+      layers: [buildHeaderScrim(crop, getScrimColor(lighting.skyTop), backdrops)],
+      backdrops: [],
+    };
+  }
+  if (composition.captionPosition !== 'top') return { layers: [], backdrops: [] };
+  const backdrops = getBackdrops(TOP_CAPTION_BAND.top, TOP_CAPTION_BAND.bottom, context, lighting);
+  return buildCaptionScrim(backdrops, lighting);
+}
+
+/** False for a layer that stays below `crop`, which would only cost a bitmap. */
+function canEnterCrop({ rect, tracks }: Layer, crop: Rect): boolean {
+  return rect[1] < crop[1] + crop[3] || tracks.some(({ property }) => property === 'translateY');
 }
 
 export function createStoryScene(scene: StorySceneDefinition): Scene {
   const skyLayer = buildSkyLayer(scene);
   const headerCrop: Rect = [0, scene.headerTop, SCENE_WIDTH, HEADER_CROP_HEIGHT];
-  let sceneSlots: MaterialSlot[] | undefined;
+  const getPalette = createPaletteBuilder(scene);
 
   return {
     id: scene.id,
     style: 'story',
     buildPicture(conditions, composition) {
-      sceneSlots ??= resolveSceneSlots(scene);
       const crop = composition.type === 'header' ? headerCrop : SCENE_RECT;
       const context: StoryContext = { ...conditions, scene, composition, crop };
       const lighting = getLighting(conditions.sun, conditions.weather);
+      const scrim = buildScrim(context, lighting);
       return {
         crop,
-        palette: buildStoryPalette(sceneSlots, conditions, lighting),
+        palette: getPalette(conditions, lighting),
         layers: [
           skyLayer,
           ...buildDeckLayers(context),
           ...buildFlashLayers(context),
-          ...buildScrimLayers(context, lighting),
+          ...scrim.layers,
           ...buildStarLayers(context),
+          ...buildShootingStarLayers(context),
           ...buildSunLayers(context),
           ...buildMoonLayers(context),
           ...buildCloudLayers(context),
-          ...buildPlaneLayers(context),
+          ...buildBirdLayers(context),
+          ...buildPlaneLayers(context).filter((layer) => canEnterCrop(layer, crop)),
+          ...buildGustLayers(context),
           ...buildPrecipitationLayers(context),
         ],
-        topCaptionBackdrops: getBackdrops(
-          TOP_CAPTION_BAND.top,
-          TOP_CAPTION_BAND.bottom,
-          context,
-          lighting,
-        ),
+        topCaptionBackdrops: scrim.backdrops,
       };
     },
   };

@@ -7,9 +7,9 @@ import { createSvgSource } from './svg-source';
 
 /** Far to near. The tile sizes differ, so that the three never line up into a pattern. */
 const DEPTHS = [
-  { tile: [360, 480], size: 0.5, particleCount: 34, opacity: 0.45 },
-  { tile: [480, 600], size: 0.75, particleCount: 20, opacity: 0.6 },
-  { tile: [720, 800], size: 1.15, particleCount: 13, opacity: 0.75 },
+  { tile: [360, 480], size: 0.5, particleCount: 22, opacity: 0.3 },
+  { tile: [480, 600], size: 0.75, particleCount: 13, opacity: 0.45 },
+  { tile: [720, 800], size: 1.15, particleCount: 9, opacity: 0.65 },
 ] as const;
 
 type Depth = (typeof DEPTHS)[number];
@@ -77,7 +77,7 @@ function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryCon
   const isDrizzle = weather.rain <= DRIZZLE_STRENGTH;
   const slant = getSlant(weather.windSpeedKmh);
   const length = size * (isDrizzle ? 36 : 50 + 80 * weather.rain);
-  const count = Math.round(depth.particleCount * (isDrizzle ? 1.1 : 0.2 + 1.3 * weather.rain));
+  const count = Math.round(depth.particleCount * (isDrizzle ? 1.6 : 0.2 + 1.3 * weather.rain));
   const speed = size * (isDrizzle ? 700 : 1100 + 900 * weather.rain);
   return {
     id: `rain-${index}`,
@@ -100,7 +100,7 @@ function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryCon
 
 function buildSnowLayer(depth: Depth, index: number, { weather, crop }: StoryContext): Layer {
   const { tile, size } = depth;
-  const count = Math.round(depth.particleCount * 0.6 * weather.snow);
+  const count = Math.round(depth.particleCount * 0.85 * weather.snow);
   const speed = size * (90 + 90 * weather.snow);
   const drawFlakes = (diameter: number, seed: number): string =>
     drawPath(
@@ -126,7 +126,7 @@ function buildSnowLayer(depth: Depth, index: number, { weather, crop }: StoryCon
     ),
     rect: getScrollRect(crop, tile),
     tile,
-    opacity: depth.opacity + 0.2,
+    opacity: depth.opacity + 0.35,
     tracks: [sideways, createScrollTrack('translateY', tile[1], speed)],
   };
 }

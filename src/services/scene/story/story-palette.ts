@@ -1,9 +1,12 @@
+import { getPaleScrimColor, PALE_SCRIM_SLOT } from '../caption-scrim';
 import { formatColor, mixColors, parseColor, type Rgb, WHITE } from '../color';
 import { getScrimColor, SCRIM_SLOT } from '../header-scrim';
 import type { SceneConditions } from '../scene-conditions';
 import type { Palette } from '../scene-format';
 import { getFraction } from '../scene-math';
+import { NO_WEATHER } from '../scene-weather';
 import type { Lighting } from '../sky-lighting';
+import { DAY_LEVEL } from '../sky-position';
 import { CHARACTER_ART, CHARACTER_MATERIALS } from './character-layers';
 import { createMaterialShader, type MaterialSlot, resolveMaterialSlots } from './materials';
 import type { StorySceneDefinition } from './story-scene';
@@ -12,6 +15,7 @@ export const LIGHTNING_COLOR = parseColor('#d9d4ff');
 const LOW_SUN_COLOR = parseColor('#ffb35c');
 const HIGH_SUN_COLOR = parseColor('#fff3bf');
 const MOONLIGHT_COLOR = parseColor('#b9cbf7');
+const MAX_CACHED_PALETTE_COUNT = 100;
 const LANTERN_LIGHT = parseColor('#fff0dc');
 
 /** The slots that every scene may use besides those of its materials. */
@@ -21,6 +25,7 @@ const SHARED_SLOTS = [
   'sky-low',
   'sky-horizon',
   SCRIM_SLOT,
+  PALE_SCRIM_SLOT,
   'cloud',
   'cloud-middle',
   'cloud-shade',
@@ -58,6 +63,7 @@ function getSharedColors(conditions: SceneConditions, lighting: Lighting): Recor
     'moon-dark': mixColors(lighting.skyLow, MOONLIGHT_COLOR, 0.16),
     glint: mixColors(glint, lighting.skyHorizon, 0.25 + 0.6 * conditions.weather.overcast),
     mist: mixColors(lighting.skyHorizon, WHITE, 0.08 + 0.3 * daylight),
+    [PALE_SCRIM_SLOT]: getPaleScrimColor(lighting.skyMiddle),
     rain: mixColors(lighting.skyHorizon, WHITE, 0.4 + 0.3 * daylight),
     snowflake: mixColors(MOONLIGHT_COLOR, WHITE, 0.45 + 0.55 * daylight),
     lightning: LIGHTNING_COLOR,
@@ -72,12 +78,12 @@ function listMaterialSlots(artworks: readonly { slots: readonly string[] }[]): s
 
 const CHARACTER_SLOTS = resolveMaterialSlots(listMaterialSlots(CHARACTER_ART), CHARACTER_MATERIALS);
 
-export function resolveSceneSlots(scene: StorySceneDefinition): MaterialSlot[] {
+function resolveSceneSlots(scene: StorySceneDefinition): MaterialSlot[] {
   const artworks = scene.planes.flatMap((plane) => (plane.type === 'art' ? [plane.art] : []));
   return resolveMaterialSlots(listMaterialSlots(artworks), scene.materials);
 }
 
-export function buildStoryPalette(
+function buildPalette(
   sceneSlots: readonly MaterialSlot[],
   conditions: SceneConditions,
   lighting: Lighting,
@@ -90,11 +96,32 @@ export function buildStoryPalette(
   for (const slot of sceneSlots) palette[slot.slot] = shadeScene(slot);
 
   // The character carries the advice, so it stays brighter than its surroundings in any light.
-  const shadeCharacter = createMaterialShader(conditions, {
-    ...lighting,
-    directLight: mixColors(lighting.directLight, LANTERN_LIGHT, 0.45),
-    ambientLight: mixColors(lighting.ambientLight, LANTERN_LIGHT, 0.3),
-  });
+  const shadeCharacter = createMaterialShader(
+    { ...conditions, sun: { ...conditions.sun, level: DAY_LEVEL }, weather: NO_WEATHER },
+    {
+      ...lighting,
+      directLight: mixColors(lighting.directLight, LANTERN_LIGHT, 0.55),
+      ambientLight: mixColors(lighting.ambientLight, LANTERN_LIGHT, 0.35),
+    },
+  );
   for (const slot of CHARACTER_SLOTS) palette[slot.slot] = shadeCharacter(slot);
   return palette;
+}
+
+/** Returns a function that builds the palette of `scene`, and remembers its recent results. */
+export function createPaletteBuilder(
+  scene: StorySceneDefinition,
+): (conditions: SceneConditions, lighting: Lighting) => Palette {
+  const palettes = new Map<string, Palette>();
+  let sceneSlots: MaterialSlot[] | undefined;
+  return (conditions, lighting) => {
+    sceneSlots ??= resolveSceneSlots(scene);
+    const { level, isMorning } = conditions.sun;
+    const { overcast, rain, snow, fog, snowCover, hasThunder } = conditions.weather;
+    const key = [level, isMorning, overcast, rain, snow, fog, snowCover, hasThunder].join();
+    const palette = palettes.get(key) ?? buildPalette(sceneSlots, conditions, lighting);
+    if (palettes.size >= MAX_CACHED_PALETTE_COUNT) palettes.clear();
+    palettes.set(key, palette);
+    return palette;
+  };
 }
