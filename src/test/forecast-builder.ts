@@ -43,7 +43,7 @@ export interface ForecastOptions {
   /** Default: the values of the row that contains `now`. */
   current?: Partial<CurrentConditions>;
   /** Amounts from the step that contains `now`. Default: a quarter of the hourly amount. */
-  nowcastMm?: (number | null)[];
+  nowcastMm?: readonly (number | null)[];
   /** Values for every daily row. */
   daily?: Partial<DailyRow>;
   /** Values by day index. */

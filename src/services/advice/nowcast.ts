@@ -63,7 +63,8 @@ function getPaddedSteps({ steps, window }: UmbrellaAdvice): NowcastStep[] {
 function getOngoingOutlook(steps: NowcastStep[], staysWet: boolean): NowcastOutlook {
   const laterSteps = steps.slice(1);
   const pause = laterSteps.find((step) => !hasAmount(step));
-  if (pause === undefined) return { kind: 'continuing' };
+  if (pause === undefined)
+    return { kind: steps.some(isWetStep) ? 'continuing' : 'continuingLight' };
   if (pause.precipitationMm === null) return { kind: 'mayContinue' };
   if (laterSteps.some((step) => step.time > pause.time && hasAmount(step))) {
     return { kind: 'onAndOff' };

@@ -29,6 +29,10 @@ function selectOutfit(meanCelsius: number): Outfit {
   return degrees <= 27 ? 'tshirt' : 'lightHot';
 }
 
+function isWarmOutfit(outfit: Outfit): boolean {
+  return outfit === 'tshirt' || outfit === 'lightHot';
+}
+
 /** Returns null if the forecast has no temperature for the day. */
 export function getOutfitAdvice(forecast: Forecast, now: number): OutfitAdvice | null {
   const window = getAdviceWindow(now, forecast.utcOffsets);
@@ -56,13 +60,20 @@ export function getOutfitAdvice(forecast: Forecast, now: number): OutfitAdvice |
   };
 }
 
+function getLayerUpWording(advice: OutfitAdvice): 'layerUp' | 'layerUpWarm' | 'range' {
+  if (!isWarmOutfit(advice.outfit)) return 'layerUp';
+  // When even the low is T-shirt weather, an extra layer would be poor advice.
+  const isWarmAllDay =
+    advice.minTemperature !== null && isWarmOutfit(selectOutfit(advice.minTemperature));
+  return isWarmAllDay ? 'range' : 'layerUpWarm';
+}
+
 /** "Wear a coat", with the layer-up note, and marked when it is tomorrow's. */
 export function describeOutfit(advice: OutfitAdvice, formatter: Formatter): string {
   const { t, formatTemperature } = formatter;
   const cue = t(`advice.outfit.${advice.isTomorrow ? 'tomorrow' : 'today'}.${advice.outfit}`);
   if (!advice.shouldLayerUp) return cue;
-  const isWarm = advice.outfit === 'tshirt' || advice.outfit === 'lightHot';
-  return t(isWarm ? 'advice.outfit.layerUpWarm' : 'advice.outfit.layerUp', {
+  return t(`advice.outfit.${getLayerUpWording(advice)}`, {
     cue,
     min: formatTemperature(advice.minTemperature),
     max: formatTemperature(advice.maxTemperature),

@@ -23,7 +23,7 @@ import {
 export interface RainSpell extends Interval {
   /** The verdict that this spell alone would give. */
   level: Verdict;
-  /** True if it outlasts the lookahead or the data, so that `endsAt` is only a lower bound. */
+  /** True if it reaches the end of the lookahead or of the data, so that `endsAt` is only a lower bound. */
   isOpenEnded: boolean;
   /** The hourly rows that it overlaps, without its continuation after the window. */
   rows: HourlyRow[];
@@ -39,18 +39,22 @@ export interface SpellInputs {
 }
 
 /**
- * Returns each run of hours that need an umbrella. A run that reaches `take` loses the doubtful
- * hours at its edges, so that 35% all day with 80% at 17:00 is reported as 17:00.
+ * Returns each run of hours that need an umbrella. A run that reaches `take`, by an hour or by a
+ * shower in the nowcast, loses its doubtful edges: 35% all day with 80% at 17:00 is reported as 17:00.
  */
-function getRowIntervals(rows: readonly HourlyRow[]): Interval[] {
+function getRowIntervals(rows: readonly HourlyRow[], showers: readonly Interval[]): Interval[] {
   const umbrellaRows = rows.filter(needsUmbrella);
-  return mergeIntervals(umbrellaRows.map(getHourInterval)).map((run) => {
+  return mergeIntervals(umbrellaRows.map(getHourInterval)).flatMap((run) => {
     const runRows = umbrellaRows.filter((row) => row.time >= run.startsAt && row.time < run.endsAt);
-    if (getVerdict(runRows, []) !== 'take') return run;
+    const reachesTake =
+      runRows.some((row) => getRainLevel(row) === 'take') ||
+      showers.some((shower) => hasOverlap(shower, run));
+    if (!reachesTake) return [run];
     const coreTimes = runRows
       .filter((row) => getRainLevel(row) === 'take' || hasPrecipitationCode(row))
       .map((row) => row.time);
-    return { startsAt: Math.min(...coreTimes), endsAt: Math.max(...coreTimes) + HOUR_MS };
+    if (coreTimes.length === 0) return [];
+    return [{ startsAt: Math.min(...coreTimes), endsAt: Math.max(...coreTimes) + HOUR_MS }];
   });
 }
 
@@ -89,20 +93,19 @@ function buildSpell(forecast: Forecast, interval: Interval, inputs: SpellInputs)
     interval.endsAt >= window.endsAt
       ? findEndOfWetRows(forecast, interval.endsAt, window)
       : interval.endsAt;
-  const nextRow = getHourlyRowAt(forecast, endsAt);
   const isOpenEnded =
-    nextRow === null ||
-    getRainLevel(nextRow) === 'unknown' ||
-    (endsAt >= window.lookaheadEndsAt && isWetRow(nextRow));
+    getRainLevel(getHourlyRowAt(forecast, endsAt)) === 'unknown' ||
+    endsAt >= window.lookaheadEndsAt;
 
   return { startsAt: interval.startsAt, endsAt, level, isOpenEnded, rows };
 }
 
 /** Joins the hourly rows, the nowcast and the current conditions into spells, in time order. */
 export function getRainSpells(forecast: Forecast, inputs: SpellInputs): RainSpell[] {
+  const showers = inputs.steps.filter(isWetStep).map(getStepInterval);
   const intervals = mergeIntervals([
-    ...getRowIntervals(inputs.rows),
-    ...inputs.steps.filter(isWetStep).map(getStepInterval),
+    ...getRowIntervals(inputs.rows, showers),
+    ...showers,
     ...(inputs.isFallingNow ? [getFallingInterval(forecast, inputs.window)] : []),
   ]);
   return intervals.map((interval) => buildSpell(forecast, interval, inputs));

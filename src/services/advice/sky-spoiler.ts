@@ -11,7 +11,8 @@ import {
   type WeatherCategory,
 } from '@/services/forecast/weather-code';
 
-import { getRainLevel, getVerdict, hasAmount, needsUmbrella } from './rain-level';
+import { getHourInterval, hasOverlap } from './advice-window';
+import { getRainLevel, hasAmount, needsUmbrella } from './rain-level';
 import type { UmbrellaAdvice } from './umbrella';
 
 const SPOILER_DURATION_MS = 6 * HOUR_MS;
@@ -45,10 +46,6 @@ function getChangeKind(from: WeatherCategory, to: WeatherCategory): SpoilerKind 
   return isPrecipitation(from) || to === 'clear' ? 'clearing' : null;
 }
 
-function getStepsInRow(row: HourlyRow, { steps }: UmbrellaAdvice): UmbrellaAdvice['steps'] {
-  return steps.filter((step) => step.time >= row.time && step.time < row.time + HOUR_MS);
-}
-
 function findFirstChange(forecast: Forecast, umbrella: UmbrellaAdvice): SkyChange | null {
   const now = umbrella.window.startsAt;
   const currentCode = getConditionsAt(forecast, now)?.weatherCode ?? null;
@@ -60,11 +57,13 @@ function findFirstChange(forecast: Forecast, umbrella: UmbrellaAdvice): SkyChang
     const kind = from === null ? null : getChangeKind(from, to);
     if (row.time > now) {
       if (from !== null && kind !== null) return { kind, from, to, row, startsAt: row.time };
-      from = to;
+      // Under a sky that is clear now, the end of a passing cloud is not a clearing.
+      if (from !== 'clear') from = to;
     } else if (from !== null && !isPrecipitation(from) && isPrecipitation(to)) {
       // It is dry now in an hour coded as wet. Only the nowcast tells whether that is still to come.
-      const step = getStepsInRow(row, umbrella).find(hasAmount);
-      if (step !== undefined) return { kind: to, from, to, row, startsAt: step.time };
+      const step = umbrella.steps.find(hasAmount);
+      if (step !== undefined && step.time < row.time + HOUR_MS)
+        return { kind: to, from, to, row, startsAt: step.time };
     }
   }
   return null;
@@ -77,13 +76,17 @@ function getClearingWording(change: SkyChange, umbrella: UmbrellaAdvice): Spoile
     needsUmbrella(row) || remainingSpells.some((spell) => spell.startsAt <= startsAt);
   const hasRainLater =
     remainingSpells.length > 0 ||
-    umbrella.lookaheadRows.some((laterRow) => laterRow.time > startsAt && needsUmbrella(laterRow));
+    umbrella.rows.filter(needsUmbrella).some(({ time }) => time > startsAt) ||
+    umbrella.lookaheadRows
+      .filter(needsUmbrella)
+      .some(({ time }) => time > startsAt && time - startsAt <= SPOILER_DURATION_MS);
 
   if (from === 'fog') return 'fogLifting';
   if (from === 'cloud') return isStillWet || hasRainLater ? 'clearSpells' : 'clearing';
   if (isStillWet) return 'mayEase';
   if (hasRainLater) return 'break';
-  return to === 'clear' ? 'clearing' : 'drying';
+  if (to === 'clear') return 'clearing';
+  return to === 'fog' ? 'dryFog' : 'dryCloud';
 }
 
 function getWording(change: SkyChange, umbrella: UmbrellaAdvice): SpoilerWording {
@@ -91,7 +94,11 @@ function getWording(change: SkyChange, umbrella: UmbrellaAdvice): SpoilerWording
   if (kind === 'clearing') return getClearingWording(change, umbrella);
   if (isPrecipitation(from) && kind !== 'thunder') return `${kind}Turning`;
 
-  const isCertain = getVerdict([row], getStepsInRow(row, umbrella)) === 'take';
+  const isCertain =
+    getRainLevel(row) === 'take' ||
+    umbrella.spells.some(
+      (spell) => spell.level === 'take' && hasOverlap(spell, getHourInterval(row)),
+    );
   if (isCertain) return startsAt <= umbrella.window.startsAt ? `${kind}Imminent` : kind;
   if (startsAt <= umbrella.window.startsAt) return `${kind}PossibleSoon`;
   const isTrace =

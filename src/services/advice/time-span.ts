@@ -6,13 +6,24 @@ export interface TimeSpan extends Interval {
   isOpenEnded?: boolean;
 }
 
+/** Returns how far an open-ended span that is under way is known to last. */
+export function getOpenExtent(
+  span: TimeSpan,
+  window: AdviceWindow,
+): 'fromNow' | 'restOfDay' | 'tonightAndTomorrow' {
+  if (span.endsAt < window.lookaheadEndsAt) return 'fromNow';
+  return window.isTomorrow ? 'tonightAndTomorrow' : 'restOfDay';
+}
+
 function describeClockTimes(span: TimeSpan, window: AdviceWindow, formatter: Formatter): string {
   const { t, formatHour } = formatter;
   const start = formatHour(span.startsAt, window.utcOffsets);
   const end = formatHour(span.endsAt, window.utcOffsets);
   const hasStarted = span.startsAt <= window.startsAt;
   if (span.isOpenEnded) {
-    return hasStarted ? t('advice.span.fromNow') : t('advice.span.from', { start });
+    return hasStarted
+      ? t(`advice.span.${getOpenExtent(span, window)}`)
+      : t('advice.span.from', { start });
   }
   if (getPeriod(span, window) === 'tonightAndTomorrow') {
     return hasStarted
@@ -49,7 +60,8 @@ export function describeSpanPair(
   const period = getPeriod(first, window);
   const sharesPeriod = period === getPeriod(second, window);
   const describe = sharesPeriod ? describeClockTimes : describeSpan;
-  const pair = formatter.t('advice.span.pair', {
+  const hasStarted = first.startsAt <= window.startsAt;
+  const pair = formatter.t(hasStarted ? 'advice.span.pairFromNow' : 'advice.span.pair', {
     first: describe(closedFirst, window, formatter),
     second: describe(second, window, formatter),
   });

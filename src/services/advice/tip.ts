@@ -9,11 +9,11 @@ import { getWeatherCategory, isFreezingRain } from '@/services/forecast/weather-
 import { DAY_START_MINUTES } from './advice-window';
 import { getAirQuality } from './air-quality';
 import { STRONG_WIND_KMH } from './cautions';
-import { getPrevailingType, needsUmbrella } from './rain-level';
+import { getPrevailingType, isWetRow } from './rain-level';
 
 const HOT_FEELS_LIKE_CELSIUS = 29;
 const HIGH_UV_INDEX = 6;
-const POLLUTED_AIR_INDEX = 101;
+const UNHEALTHY_AIR_INDEX = 151;
 
 type TipId = keyof typeof en.tips;
 
@@ -50,14 +50,14 @@ function getTipCategory(forecast: Forecast, now: number, dayNumber: number): Tip
   const hours = current.time >= startsAt && current.time < endsAt ? [current, ...rows] : rows;
   const codes = hours.map((hour) => hour.weatherCode).filter((code) => code !== null);
   const categories = codes.map(getWeatherCategory);
-  const wetRows = rows.filter(needsUmbrella);
+  const wetRows = rows.filter(isWetRow);
   const maxFeelsLike = getMaximum(rows.map((row) => row.apparentTemperature ?? row.temperature));
   const day = getDailyRow(forecast, convertDayNumberToDate(dayNumber));
 
   if (categories.includes('thunder')) return 'storm';
   if (codes.some(isFreezingRain)) return 'ice';
   if (wetRows.length > 0) return getPrevailingType(wetRows);
-  if ((getAirQuality(forecast, now)?.index ?? 0) >= POLLUTED_AIR_INDEX) return 'air';
+  if ((getAirQuality(forecast, now)?.index ?? 0) >= UNHEALTHY_AIR_INDEX) return 'air';
   if ((maxFeelsLike ?? -Infinity) >= HOT_FEELS_LIKE_CELSIUS) return 'heat';
   if ((day?.maxWindSpeedKmh ?? 0) >= STRONG_WIND_KMH) return 'wind';
   if (categories.includes('fog')) return 'fog';

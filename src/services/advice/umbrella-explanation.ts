@@ -50,8 +50,8 @@ export interface UmbrellaExplanation {
   dryGaps: string[];
   /** Which hours count. */
   scope: string;
-  /** The rule, one line for each verdict. */
-  rules: { verdict: Verdict; text: string }[];
+  /** The rule: one line for each verdict, and one for the snow note when it applies. */
+  rules: { verdict: Verdict | 'snow'; text: string }[];
 }
 
 interface Decision {
@@ -114,14 +114,15 @@ function describeDryGaps(advice: UmbrellaAdvice, formatter: Formatter): string[]
   );
 }
 
-function describeRules(formatter: Formatter): UmbrellaExplanation['rules'] {
+function describeRules(advice: UmbrellaAdvice, formatter: Formatter): UmbrellaExplanation['rules'] {
   const values = {
     take: formatter.formatPercent(TAKE_PROBABILITY),
     maybe: formatter.formatPercent(MAYBE_PROBABILITY),
     maybeMax: formatter.formatPercent(TAKE_PROBABILITY - 1),
     amount: formatter.formatPrecipitation(TAKE_AMOUNT_MM),
   };
-  const verdicts: Verdict[] = ['take', 'maybe', 'none'];
+  const verdicts: (Verdict | 'snow')[] = ['take', 'maybe', 'none'];
+  if (advice.precipitationType === 'snow') verdicts.push('snow');
   return verdicts.map((verdict) => ({
     verdict,
     text: formatter.t(`advice.explanation.rules.${verdict}`, values),
@@ -159,6 +160,6 @@ export function describeExplanation(
     scope: formatter.t(`advice.explanation.scope.${window.isTomorrow ? 'tomorrow' : 'today'}`, {
       end: formatter.formatClockTime(DAY_END_MINUTES),
     }),
-    rules: describeRules(formatter),
+    rules: describeRules(advice, formatter),
   };
 }

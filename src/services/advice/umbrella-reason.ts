@@ -13,13 +13,20 @@ import {
   TAKE_PROBABILITY,
 } from './rain-level';
 import type { RainSpell } from './rain-spells';
-import { describeSpan, describeSpanPair } from './time-span';
+import { describeSpan, describeSpanPair, getOpenExtent } from './time-span';
 import { getDecidingSpells, type UmbrellaAdvice } from './umbrella';
 import { describeFalling } from './umbrella-headline';
 
 /** From this probability a `none` verdict no longer promises a dry day. */
 const DOUBT_PROBABILITY = 20;
 const MODERATE_RATE_MM_PER_HOUR = 1;
+
+const INTENSITY_RANKS: Record<Intensity, number> = { light: 1, moderate: 2, heavy: 3 };
+
+function getIntensityRank(code: number | null): number {
+  const intensity = getPrecipitationIntensity(code);
+  return intensity === null ? 0 : INTENSITY_RANKS[intensity];
+}
 
 function getSpellIntensity(spells: readonly RainSpell[]): Intensity {
   const rows = spells.flatMap((spell) => spell.rows);
@@ -53,13 +60,34 @@ function describeFallingReason(
 ): string {
   const { t } = formatter;
   const end = formatter.formatHour(spell.endsAt, advice.window.utcOffsets);
-  const falling = describeFalling(fallingCode, formatter);
-  const span = describeSpells(advice.spells.slice(1), advice, formatter);
-  if (span !== null) return t('advice.reason.falling.returns', { falling, end, span });
+  const fallingNow = describeFalling(fallingCode, formatter);
+
+  const laterSpells = advice.spells.slice(1);
+  const span = describeSpells(laterSpells, advice, formatter);
+  if (span !== null) {
+    const key = laterSpells.some(({ level }) => level === 'take') ? 'returns' : 'mayReturn';
+    const reason = t(`advice.reason.falling.${key}`, { falling: fallingNow, end, span });
+    return getSpellIntensity(laterSpells) === 'heavy'
+      ? t('advice.reason.heavy', { reason })
+      : reason;
+  }
+
+  const isHeavierLater = spell.rows.some(
+    (row) =>
+      row.time > advice.window.startsAt &&
+      getIntensityRank(row.weatherCode) > getIntensityRank(fallingCode),
+  );
+  const falling = isHeavierLater
+    ? t('advice.reason.heavierLater', { falling: fallingNow })
+    : fallingNow;
 
   // Under a `none` verdict the headline already says what is falling.
   const group = advice.verdict === 'none' ? 'passing' : 'falling';
-  if (spell.isOpenEnded) return t(`advice.reason.${group}.continues`, { falling });
+  if (spell.isOpenEnded) {
+    return group === 'passing'
+      ? t('advice.reason.passing.continues')
+      : t(`advice.reason.falling.${getOpenExtent(spell, advice.window)}`, { falling });
+  }
   const endsTomorrow = getPeriod(spell, advice.window) === 'tonightAndTomorrow';
   return t(`advice.reason.${group}.${endsTomorrow ? 'endsTomorrow' : 'ends'}`, { falling, end });
 }

@@ -42,6 +42,9 @@ export const advice: Translation<'advice'> = {
     untilTomorrow: 'من الآن حتى {{end}} غدًا',
     from: 'ابتداءً من {{start}}',
     fromNow: 'من الآن فصاعدًا',
+    restOfDay: 'طوال بقية اليوم',
+    tonightAndTomorrow: 'الليلة وغدًا',
+    pairFromNow: '{{first}} ثم {{second}}',
     pair: '{{first}} ثم {{second}}',
     onAndOff: 'على فترات {{span}}',
     tonight: 'الليلة {{span}}',
@@ -56,10 +59,14 @@ export const advice: Translation<'advice'> = {
     },
     light: '{{reason}}، والهطول خفيف غالبًا',
     heavy: '{{reason}}، والهطول غزير أحيانًا',
+    heavierLater: '{{falling}} ويشتد الهطول لاحقًا',
     falling: {
-      ends: '{{falling}}، ويتوقف الهطول نحو {{end}}',
-      endsTomorrow: '{{falling}}، ويتوقف الهطول غدًا نحو {{end}}',
-      continues: '{{falling}}، ولا يُتوقع توقف قريب',
+      ends: '{{falling}}، ويجف الجو نحو {{end}}',
+      endsTomorrow: '{{falling}}، ويجف الجو غدًا نحو {{end}}',
+      restOfDay: '{{falling}}، ولا يُتوقع توقف بقية اليوم',
+      tonightAndTomorrow: '{{falling}}، ولا يُتوقع توقف الليلة أو غدًا',
+      fromNow: '{{falling}}، وقد يستمر الهطول بعض الوقت',
+      mayReturn: '{{falling}} حتى نحو {{end}}، وقد يعود الهطول {{span}}',
       returns: '{{falling}} حتى نحو {{end}}، ثم يعود الهطول {{span}}',
     },
     passing: {
@@ -94,7 +101,7 @@ export const advice: Translation<'advice'> = {
     expired: 'انتهت مدة هذه التوقعات. حدّث للحصول على توقعات جديدة.',
   },
   caution: {
-    thunder: 'إذا سمعت الرعد فادخل إلى مبنى',
+    thunder: 'خطر الصواعق: ادخل إلى مبنى إذا سمعت الرعد',
     freezingRain: 'قد يجعل المطر المتجمد الطرق زلقة',
     wind: 'رياح قوية: معطف المطر أنفع من المظلة',
     rainAndSnow: 'توقّع المطر والثلج معًا',
@@ -117,6 +124,7 @@ export const advice: Translation<'advice'> = {
       lightHot: 'ارتدِ ملابس خفيفة للحر غدًا',
     },
     layerUp: '{{cue}}. خذ طبقة إضافية: من {{min}} إلى {{max}}',
+    range: '{{cue}}: من {{min}} إلى {{max}}',
     layerUpWarm: '{{cue}}. خذ طبقة إضافية، فالصغرى {{min}}',
   },
   spoiler: {
@@ -139,7 +147,8 @@ export const advice: Translation<'advice'> = {
     clearing: 'تصفو السماء نحو {{time}}',
     clearSpells: 'فترات صحو ابتداءً من نحو {{time}}',
     fogLifting: 'ينقشع الضباب نحو {{time}}',
-    drying: 'يتوقف الهطول نحو {{time}}',
+    dryCloud: 'غائم بلا هطول ابتداءً من نحو {{time}}',
+    dryFog: 'ضباب بلا هطول ابتداءً من نحو {{time}}',
     break: 'توقف مؤقت ابتداءً من نحو {{time}}',
     mayEase: 'قد يخف الهطول نحو {{time}}',
   },
@@ -151,6 +160,7 @@ export const advice: Translation<'advice'> = {
       trace: 'قطرات قليلة محتملة في الساعتين القادمتين',
       starting: 'يبدأ المطر نحو {{time}}',
       continuing: 'يستمر المطر في الساعتين القادمتين',
+      continuingLight: 'يستمر الرذاذ في الساعتين القادمتين',
       onAndOff: 'مطر متقطع في الساعتين القادمتين',
       easing: 'يخف المطر نحو {{time}}',
       mayContinue: 'قد يستمر المطر بعض الوقت',
@@ -161,6 +171,7 @@ export const advice: Translation<'advice'> = {
       trace: 'ندف ثلج قليلة محتملة في الساعتين القادمتين',
       starting: 'يبدأ تساقط الثلج نحو {{time}}',
       continuing: 'يستمر الثلج في الساعتين القادمتين',
+      continuingLight: 'ثلوج خفيفة في الساعتين القادمتين',
       onAndOff: 'ثلج متقطع في الساعتين القادمتين',
       easing: 'يخف الثلج نحو {{time}}',
       mayContinue: 'قد يستمر الثلج بعض الوقت',
@@ -197,7 +208,7 @@ export const advice: Translation<'advice'> = {
     at: 'نحو {{time}}',
     atTomorrow: 'غدًا نحو {{time}}',
     peak: {
-      take: 'يبلغ الاحتمال ذروته {{chance}} {{when}}. وابتداءً من {{take}} يصبح البلل هو الأرجح.',
+      take: 'يبلغ الاحتمال ذروته {{chance}} {{when}}. وابتداءً من {{take}} يُستحسن أن تتوقع الهطول.',
       maybe:
         'يبلغ الاحتمال ذروته {{chance}} {{when}}. قد يبقى الجو جافًا، لكن الاحتياط مفيد ابتداءً من {{maybe}}.',
       none: 'لا يتجاوز الاحتمال {{chance}} {{when}}، وهو دون نسبة {{maybe}} التي تستدعي المظلة.',
@@ -205,7 +216,7 @@ export const advice: Translation<'advice'> = {
     nowcast:
       'تشير توقعات ربع الساعة إلى {{amount}} {{when}}، وهذا يكفي للبلل مهما كان احتمال الساعة.',
     noChance: 'تُظهر التوقعات مطرًا أو ثلجًا {{when}} دون ذكر احتماله، لذا نعدّه مرجّحًا.',
-    dry: 'لا يبلغ احتمال الهطول في أي من الساعات أدناه حدًّا يستدعي المظلة.',
+    dry: 'لا يبلغ احتمال الهطول في أي ساعة حدًّا يستدعي المظلة.',
     dryGap: 'جاف {{span}}',
     scope: {
       today: 'تشمل النصيحة كل ساعة من الآن حتى {{end}}.',
@@ -214,6 +225,7 @@ export const advice: Translation<'advice'> = {
     rules: {
       take: 'خذ مظلة إذا بلغ الاحتمال {{take}} في أي ساعة، أو إذا تُوقّع {{amount}} في أي ربع ساعة من الساعتين القادمتين.',
       maybe: 'خذ مظلة صغيرة إذا كان أعلى احتمال بين {{maybe}} و{{maybeMax}}.',
+      snow: 'إذا كان معظم الهطول ثلجًا، يحلّ تنبيه الثلج محل نصيحة المظلة.',
       none: 'اتركها في البيت إذا بقي الاحتمال دون {{maybe}} في كل الساعات.',
     },
   },

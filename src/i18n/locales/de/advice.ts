@@ -42,6 +42,9 @@ export const advice: Translation<'advice'> = {
     untilTomorrow: 'ab jetzt bis morgen {{end}}',
     from: 'ab {{start}}',
     fromNow: 'ab jetzt',
+    restOfDay: 'für den Rest des Tages',
+    tonightAndTomorrow: 'heute Nacht und morgen',
+    pairFromNow: '{{first}}, dann {{second}}',
     pair: '{{first}} und {{second}}',
     onAndOff: '{{span}} mit Pausen',
     tonight: 'heute Nacht {{span}}',
@@ -49,17 +52,21 @@ export const advice: Translation<'advice'> = {
   },
   reason: {
     chance: '{{chance}} Wahrscheinlichkeit, {{span}}',
-    maxChance: 'Bis zu {{chance}}, {{span}}',
+    maxChance: 'Bis zu {{chance}} Wahrscheinlichkeit, {{span}}',
     expected: {
       rain: 'Regen erwartet, {{span}}',
       snow: 'Schnee erwartet, {{span}}',
     },
     light: '{{reason}}, meist leicht',
     heavy: '{{reason}}, zeitweise stark',
+    heavierLater: '{{falling}}, später stärker',
     falling: {
       ends: '{{falling}}, ab etwa {{end}} trocken',
       endsTomorrow: '{{falling}}, morgen ab etwa {{end}} trocken',
-      continues: '{{falling}}, kein Ende in Sicht',
+      restOfDay: '{{falling}}, heute keine Pause mehr in Sicht',
+      tonightAndTomorrow: '{{falling}}, auch morgen keine Pause in Sicht',
+      fromNow: '{{falling}}, und das kann noch dauern',
+      mayReturn: '{{falling}}, bis etwa {{end}}, dann vielleicht wieder {{span}}',
       returns: '{{falling}}, bis etwa {{end}}, dann wieder {{span}}',
     },
     passing: {
@@ -94,7 +101,7 @@ export const advice: Translation<'advice'> = {
     expired: 'Diese Vorhersage ist abgelaufen. Aktualisiere, um eine neue zu laden.',
   },
   caution: {
-    thunder: 'Geh bei Donner nach drinnen',
+    thunder: 'Blitzgefahr: Geh bei Donner nach drinnen',
     freezingRain: 'Eisregen kann Wege spiegelglatt machen',
     wind: 'Starker Wind: Eine Regenjacke schützt besser',
     rainAndSnow: 'Rechne mit Regen und Schnee',
@@ -117,6 +124,7 @@ export const advice: Translation<'advice'> = {
       lightHot: 'Zieh dich morgen luftig an',
     },
     layerUp: '{{cue}}. Zwiebellook: {{min}} bis {{max}}',
+    range: '{{cue}}: {{min}} bis {{max}}',
     layerUpWarm: '{{cue}}. Extraschicht für den Tiefstwert von {{min}}',
   },
   spoiler: {
@@ -139,7 +147,8 @@ export const advice: Translation<'advice'> = {
     clearing: 'Klart ab etwa {{time}} auf',
     clearSpells: 'Wolkenlücken ab etwa {{time}}',
     fogLifting: 'Der Nebel lichtet sich ab etwa {{time}}',
-    drying: 'Hört gegen {{time}} auf',
+    dryCloud: 'Ab etwa {{time}} bewölkt, aber trocken',
+    dryFog: 'Ab etwa {{time}} neblig, aber trocken',
     break: 'Eine Pause ab etwa {{time}}',
     mayEase: 'Lässt ab etwa {{time}} vielleicht nach',
   },
@@ -151,6 +160,7 @@ export const advice: Translation<'advice'> = {
       trace: 'In den nächsten 2 Stunden sind ein paar Tropfen möglich',
       starting: 'Regen beginnt gegen {{time}}',
       continuing: 'Regen in den nächsten 2 Stunden',
+      continuingLight: 'Nieselregen in den nächsten 2 Stunden',
       onAndOff: 'In den nächsten 2 Stunden immer wieder Regen',
       easing: 'Der Regen lässt gegen {{time}} nach',
       mayContinue: 'Es kann noch eine Weile regnen',
@@ -161,6 +171,7 @@ export const advice: Translation<'advice'> = {
       trace: 'In den nächsten 2 Stunden sind ein paar Flocken möglich',
       starting: 'Schneefall beginnt gegen {{time}}',
       continuing: 'Schnee in den nächsten 2 Stunden',
+      continuingLight: 'Leichter Schneefall in den nächsten 2 Stunden',
       onAndOff: 'In den nächsten 2 Stunden immer wieder Schnee',
       easing: 'Der Schneefall lässt gegen {{time}} nach',
       mayContinue: 'Es kann noch eine Weile schneien',
@@ -198,16 +209,16 @@ export const advice: Translation<'advice'> = {
     at: 'gegen {{time}}',
     atTomorrow: 'morgen gegen {{time}}',
     peak: {
-      take: 'Die Wahrscheinlichkeit erreicht {{when}} {{chance}}. Ab {{take}} wirst du eher nass als nicht.',
+      take: 'Mit {{chance}} ist die Wahrscheinlichkeit {{when}} am höchsten. Ab {{take}} rechnest du besser damit.',
       maybe:
-        'Die Wahrscheinlichkeit erreicht {{when}} {{chance}}. Es kann trocken bleiben, aber ab {{maybe}} lohnt sich Vorsorge.',
+        'Mit {{chance}} ist die Wahrscheinlichkeit {{when}} am höchsten. Es kann trocken bleiben, aber ab {{maybe}} lohnt sich Vorsorge.',
       none: 'Die Wahrscheinlichkeit erreicht {{when}} nur {{chance}}. Ein Schirm lohnt sich erst ab {{maybe}}.',
     },
     nowcast:
-      'Die 15-Minuten-Vorhersage erwartet {{when}} {{amount}}. Das reicht, um nass zu werden, egal was die Stundenwerte sagen.',
+      'Die 15-Minuten-Vorhersage erwartet {{amount}} {{when}}. Das reicht, um nass zu werden, egal was die Stundenwerte sagen.',
     noChance:
       'Die Vorhersage zeigt {{when}} Regen oder Schnee ohne Wahrscheinlichkeit. Das zählt als wahrscheinlich.',
-    dry: 'In keiner der folgenden Stunden ist Niederschlag wahrscheinlich genug für einen Schirm.',
+    dry: 'In keiner Stunde ist Niederschlag wahrscheinlich genug für einen Schirm.',
     dryGap: 'Trocken {{span}}',
     scope: {
       today: 'Die Empfehlung gilt für jede Stunde von jetzt bis {{end}}.',
@@ -217,6 +228,7 @@ export const advice: Translation<'advice'> = {
       take: 'Nimm einen Schirm mit, wenn eine Stunde {{take}} erreicht oder in den nächsten 2 Stunden {{amount}} in 15 Minuten erwartet werden.',
       maybe:
         'Pack einen Taschenschirm ein, wenn der höchste Wert zwischen {{maybe}} und {{maybeMax}} liegt.',
+      snow: 'Fällt das meiste als Schnee, ersetzt ein Schneehinweis den Schirm.',
       none: 'Lass ihn zu Hause, wenn jede Stunde unter {{maybe}} bleibt.',
     },
   },

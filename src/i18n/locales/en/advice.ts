@@ -35,7 +35,7 @@ export const advice = {
     snow: 'Snowing now',
     thunder: 'Thunderstorm now',
   },
-  // The {{span}} of a sentence. `pair`, `onAndOff`, `tonight` and `tomorrow` wrap the others.
+  // The {{span}} of a sentence. The last five wrap the others.
   span: {
     range: '{{start}} to {{end}}',
     rangeOvernight: '{{start}} tonight to {{end}} tomorrow',
@@ -43,6 +43,9 @@ export const advice = {
     untilTomorrow: 'from now until {{end}} tomorrow',
     from: 'from {{start}}',
     fromNow: 'from now on',
+    restOfDay: 'for the rest of the day',
+    tonightAndTomorrow: 'tonight and tomorrow',
+    pairFromNow: '{{first}}, then {{second}}',
     pair: '{{first}} and {{second}}',
     onAndOff: 'on and off {{span}}',
     tonight: '{{span}} tonight',
@@ -58,10 +61,15 @@ export const advice = {
     // {{reason}} is one of the sentences above.
     light: '{{reason}}, mostly light',
     heavy: '{{reason}}, heavy at times',
+    // Takes the place of {{falling}} below.
+    heavierLater: '{{falling}} and heavier later',
     falling: {
       ends: '{{falling}}, dry from about {{end}}',
       endsTomorrow: '{{falling}}, dry from about {{end}} tomorrow',
-      continues: '{{falling}}, with no dry spell in sight',
+      restOfDay: '{{falling}}, with no dry spell left today',
+      tonightAndTomorrow: '{{falling}}, with no dry spell tonight or tomorrow',
+      fromNow: '{{falling}}, and it may go on for a while',
+      mayReturn: '{{falling}} until about {{end}}, then perhaps again {{span}}',
       returns: '{{falling}} until about {{end}}, then again {{span}}',
     },
     // Under a headline such as "Light drizzle now", when more is unlikely.
@@ -97,7 +105,7 @@ export const advice = {
     expired: 'This forecast has run out. Refresh to get a new one.',
   },
   caution: {
-    thunder: 'If you hear thunder, go indoors',
+    thunder: 'Risk of lightning: go indoors if you hear thunder',
     freezingRain: 'Freezing rain can make paths icy',
     wind: 'Strong wind: a raincoat will do better',
     rainAndSnow: 'Expect both rain and snow',
@@ -120,6 +128,7 @@ export const advice = {
       lightHot: 'Dress light for the heat tomorrow',
     },
     layerUp: '{{cue}}. Layer up: {{min}} to {{max}}',
+    range: '{{cue}}: {{min}} to {{max}}',
     layerUpWarm: '{{cue}}. Layer up for the low of {{min}}',
   },
   spoiler: {
@@ -142,7 +151,8 @@ export const advice = {
     clearing: 'Clearing from about {{time}}',
     clearSpells: 'Clear spells from about {{time}}',
     fogLifting: 'Fog clearing from about {{time}}',
-    drying: 'Drying up from about {{time}}',
+    dryCloud: 'Cloudy but dry from about {{time}}',
+    dryFog: 'Foggy but dry from about {{time}}',
     break: 'A break from about {{time}}',
     mayEase: 'May ease off from about {{time}}',
   },
@@ -154,6 +164,7 @@ export const advice = {
       trace: 'A few drops possible in the next 2 hours',
       starting: 'Rain starting at about {{time}}',
       continuing: 'Rain for the next 2 hours',
+      continuingLight: 'Drizzle for the next 2 hours',
       onAndOff: 'Rain on and off for the next 2 hours',
       easing: 'Rain easing off at about {{time}}',
       mayContinue: 'The rain may go on for a while',
@@ -164,6 +175,7 @@ export const advice = {
       trace: 'A few flakes possible in the next 2 hours',
       starting: 'Snow starting at about {{time}}',
       continuing: 'Snow for the next 2 hours',
+      continuingLight: 'Light snow for the next 2 hours',
       onAndOff: 'Snow on and off for the next 2 hours',
       easing: 'Snow easing off at about {{time}}',
       mayContinue: 'The snow may go on for a while',
@@ -202,7 +214,7 @@ export const advice = {
     at: 'at about {{time}}',
     atTomorrow: 'at about {{time}} tomorrow',
     peak: {
-      take: 'The chance peaks at {{chance}} {{when}}. From {{take}}, you are more likely to get wet than not.',
+      take: 'The chance peaks at {{chance}} {{when}}. From {{take}}, it is best to count on it.',
       maybe:
         'The chance peaks at {{chance}} {{when}}. It may well stay dry, but from {{maybe}} it pays to be ready.',
       none: 'The chance peaks at only {{chance}} {{when}}, below the {{maybe}} that calls for an umbrella.',
@@ -211,7 +223,7 @@ export const advice = {
       'The 15-minute forecast expects {{amount}} {{when}}. That is enough to get you wet, whatever the hourly chance says.',
     noChance:
       'The forecast shows rain or snow {{when}} without saying how likely it is, so it counts as likely.',
-    dry: 'None of the hours below is likely enough to be wet to call for an umbrella.',
+    dry: 'No hour comes close to calling for an umbrella.',
     dryGap: 'Dry {{span}}',
     scope: {
       today: 'The advice covers every hour from now until {{end}}.',
@@ -220,6 +232,7 @@ export const advice = {
     rules: {
       take: 'Take an umbrella when any hour reaches {{take}}, or when {{amount}} is expected in any 15 minutes of the next 2 hours.',
       maybe: 'Pack a folding umbrella when the highest chance is {{maybe}} to {{maybeMax}}.',
+      snow: 'When most of it falls as snow, a snow note takes the place of the umbrella.',
       none: 'Leave it at home when every hour stays below {{maybe}}.',
     },
   },
