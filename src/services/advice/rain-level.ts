@@ -56,7 +56,7 @@ export type PrecipitationType = 'rain' | 'snow';
 type TypedConditions = Pick<HourlyRow, 'weatherCode' | 'temperature'>;
 
 /** Under a dry or missing code, the temperature decides what would fall. */
-export function getPrecipitationType(conditions: TypedConditions): PrecipitationType {
+function getPrecipitationType(conditions: TypedConditions): PrecipitationType {
   const category = getPrecipitationCategory(conditions.weatherCode);
   if (category !== null) return category === 'snow' ? 'snow' : 'rain';
   return conditions.temperature !== null && conditions.temperature <= 0 ? 'snow' : 'rain';

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import type { Forecast } from './forecast';
 
 const REUSE_DURATION_MS = 30 * MINUTE_MS;
-const STALE_AGE_MS = DAY_MS;
+export const STALE_AGE_MS = DAY_MS;
 
 /**
  * A `fetchedAt` after `now` means that the device clock was set back. The age is then unknown,
