@@ -1,6 +1,8 @@
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findFiles, runCommand } from './project';
+import { buildSampleTimeline } from './sample-timeline';
 
 /** Debian's junit4 and libgoogle-gson-java install here. */
 const JAR_DIRECTORY = process.env.SKYSILL_JAR_DIRECTORY ?? '/usr/share/java';
@@ -14,6 +16,10 @@ export function lintKotlin(): void {
 
 /** Compiles each module's `core` package, which imports nothing from Android, and runs its tests. */
 export function testKotlin(outputDirectory: string): void {
+  const timelineFile = path.join(outputDirectory, 'timeline.json');
+  writeFileSync(timelineFile, JSON.stringify(buildSampleTimeline()));
+  process.env.SKYSILL_SAMPLE_TIMELINE = timelineFile;
+
   for (const androidDirectory of findFiles('modules/*/android')) {
     const moduleName = path.basename(path.dirname(androidDirectory));
     const jar = path.join(outputDirectory, `${moduleName}.jar`);

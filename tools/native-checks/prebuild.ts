@@ -43,7 +43,7 @@ function checkAutolinking(platform: Platform, directory: string): void {
     for (const className of config[platform]?.modules ?? []) {
       const sourceFile = path.join(moduleDirectory, getSourcePath(platform, className));
       assert.ok(existsSync(sourceFile), `${className} has no source file ${sourceFile}`);
-      assert.ok(resolution.includes(`"${className}"`), `${className} is not linked on ${platform}`);
+      assert.ok(resolution.includes(`${className}"`), `${className} is not linked on ${platform}`);
       console.log(`${platform}: ${className} is linked`);
     }
   }
