@@ -26,6 +26,15 @@ async def test_an_older_entry_does_not_replace_a_newer_one(repository, clock):
     assert (await repository.get_entry(b"key")).gzip_body == b"newer"
 
 
+async def test_concurrent_reads_each_get_their_own_entry(repository, clock):
+    for key in (b"first", b"second"):
+        await repository.save_entry(key, CacheEntry(key.upper(), clock()), clock() + HOUR)
+
+    entries = await asyncio.gather(*map(repository.get_entry, [b"second", b"missing", b"first"]))
+
+    assert [entry and entry.gzip_body for entry in entries] == [b"SECOND", None, b"FIRST"]
+
+
 async def test_pruning_keeps_usable_entries(repository, clock, database_url):
     await repository.save_entry(b"key", CacheEntry(b"", clock()), clock() + HOUR)
 

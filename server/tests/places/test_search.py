@@ -75,6 +75,8 @@ async def test_finds_a_city_by_either_name_in_any_language(client, language, nam
         ("دبى", "Dubai"),
         ("مكه المكرمه", "Mecca"),
         ("Seoul,", "Seoul"),
+        ("St. John’s", "St. John's"),
+        ("Xi'an", "Xi’an"),
     ],
 )
 async def test_finds_a_city_as_people_type_it(client, name, expected):

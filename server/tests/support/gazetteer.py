@@ -83,5 +83,7 @@ RECORDS = [
     Record(22, "Pripyat", "UA", 0, feature_code="PPLQ"),
     Record(23, "New York", "US", 8_800_000),
     Record(24, "Moscow", "RU", 10_000_000, {"ru": "Москва"}),
+    Record(25, "St. John's", "CA", 110_000),
+    Record(26, "Xi’an", "CN", 9_000_000),
     *(Record(100 + index, f"Xinhua {index}", "CN", 500, {"zh": "新华"}) for index in range(20)),
 ]

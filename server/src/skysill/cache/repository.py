@@ -21,8 +21,8 @@ RETRY_INTERVAL = timedelta(seconds=1)
 PRUNE_BATCH_SIZE = 500
 
 columns = cached_responses.c
-SELECT_ENTRY = sa.select(columns.gzip_body, columns.fetched_at).where(
-    columns.key == sa.bindparam("key")
+SELECT_ENTRIES = sa.select(columns.key, columns.gzip_body, columns.fetched_at).where(
+    columns.key == sa.any_(sa.bindparam("keys", type_=sa.ARRAY(sa.LargeBinary)))
 )
 INSERT_ENTRY = insert(cached_responses)
 UPSERT_ENTRY = INSERT_ENTRY.on_conflict_do_update(
@@ -55,12 +55,19 @@ class CacheRepository:
         self._clock = clock
         self._retry_at = clock()
         self._success_count = 0
+        self._queued_keys: set[bytes] = set()
+        self._queued_read: asyncio.Task[dict[bytes, CacheEntry]] | None = None
         self._statement_tasks: set[asyncio.Task[Result | None]] = set()
 
     async def get_entry(self, key: bytes) -> CacheEntry | None:
-        result = await self._execute(SELECT_ENTRY, {"key": key})
-        row = None if result is None else result.first()
-        return None if row is None else CacheEntry(row.gzip_body, row.fetched_at)
+        """Read one entry. Calls made in one iteration of the event loop share a statement.
+
+        A statement costs more CPU time than the rest of a cache hit, whatever its row count.
+        """
+        self._queued_keys.add(key)
+        if self._queued_read is None:
+            self._queued_read = asyncio.create_task(self._read_queued_keys())
+        return (await asyncio.shield(self._queued_read)).get(key)
 
     async def save_entry(self, key: bytes, entry: CacheEntry, expires_at: datetime) -> None:
         row = {
@@ -85,6 +92,13 @@ class CacheRepository:
         if self._statement_tasks:
             await asyncio.wait(self._statement_tasks, timeout=STATEMENT_TIMEOUT_SECONDS)
         await self._engine.dispose()
+
+    async def _read_queued_keys(self) -> dict[bytes, CacheEntry]:
+        keys = list(self._queued_keys)
+        self._queued_keys.clear()
+        self._queued_read = None
+        rows = await self._execute(SELECT_ENTRIES, {"keys": keys}) or ()
+        return {row.key: CacheEntry(row.gzip_body, row.fetched_at) for row in rows}
 
     async def _execute(self, statement: sa.Executable, parameters: dict[str, Any]) -> Result | None:
         """Return the result, or None after a failure and for RETRY_INTERVAL from then."""

@@ -46,8 +46,14 @@ class ProviderQuery:
 
 def build_primary_queries(name: str, ui_language_tag: str) -> list[ProviderQuery]:
     """List the queries that every search makes: at most 12."""
-    script_tags = LANGUAGE_TAGS_BY_SCRIPT.get(detect_script(name), ())
+    script = detect_script(name)
+    script_tags = LANGUAGE_TAGS_BY_SCRIPT.get(script, ())
     queries = [ProviderQuery(name, tag) for tag in (ui_language_tag, ENGLISH, *script_tags)]
+    if script == "LATIN":
+        # GeoNames has both apostrophes: St. John's and Xi’an.
+        queries += [
+            ProviderQuery(name.replace("'", "’"), tag) for tag in (ui_language_tag, ENGLISH)
+        ]
     for tag in script_tags:
         queries += [ProviderQuery(variant, tag) for variant in build_suffix_variants(name, tag)]
     return list(dict.fromkeys(queries))

@@ -4,6 +4,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
+APOSTROPHES = re.compile("[‘’`ʼ]")
 COMMAS = re.compile("[,،、]")
 # Arabic vowel marks and the tatweel, which stretches a word.
 ARABIC_DECORATION = re.compile("[\u064b-\u0652\u0670\u0640]")
@@ -30,7 +31,8 @@ def parse_search_text(text: str) -> SearchText:
     )
     composed_text = unicodedata.normalize("NFKC", visible_text)
     clean_text = ARABIC_DECORATION.sub("", composed_text).replace("İ", "I").lower()
-    name, *qualifiers = (" ".join(part.split()) for part in COMMAS.split(clean_text))
+    parts = COMMAS.split(APOSTROPHES.sub("'", clean_text))
+    name, *qualifiers = (" ".join(part.split()) for part in parts)
     # The provider accepts one qualifier. In "Paris, Texas, USA" the first is the most specific.
     return SearchText(name, next(filter(None, qualifiers), ""))
 
