@@ -4,6 +4,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { Root } from '@/root';
 
+import { BrowserDirection } from './browser-direction';
 import { useDevStore } from './dev-store';
 import { fakeServices } from './fake-services';
 import { DeveloperPanel } from './panel/developer-panel';
@@ -12,10 +13,10 @@ function DevRoot(): ReactElement | null {
   const { onFinishHydration, hasHydrated } = useDevStore.persist;
   if (!useSyncExternalStore(onFinishHydration, hasHydrated)) return null;
   return (
-    <>
+    <BrowserDirection>
       <Root services={fakeServices} />
       <DeveloperPanel />
-    </>
+    </BrowserDirection>
   );
 }
 

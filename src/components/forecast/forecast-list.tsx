@@ -72,6 +72,7 @@ export function ForecastList({
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
         onViewableItemsChanged={({ viewableItems }) =>

@@ -1,16 +1,20 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Gradient } from '@/components/ui/gradient';
+import { SceneView } from '@/components/scene/scene-view';
+import { useFormatter, useIsRightToLeft } from '@/hooks/use-formatter';
 import type { Forecast } from '@/services/forecast/forecast';
 import type { Place } from '@/services/places/place';
-import { getSkyColors } from '@/services/scene/sky-colors';
+import { buildSceneFrame } from '@/services/scene/build-scene-frame';
+import type { Scene } from '@/services/scene/scene';
 import { useNow } from '@/stores/device-store';
 
 /** The scene continues behind the rounded corners of the panel below it. */
-const PANEL_OVERLAP = 24;
+const PANEL_OVERLAP = 20;
 
 interface HeaderSceneProps {
+  scene: Scene;
   place: Place | null;
   forecast: Forecast | null;
   /** From the top of the screen to the panel. */
@@ -18,15 +22,29 @@ interface HeaderSceneProps {
 }
 
 /** The live scene at the top of a screen, behind its content. */
-export function HeaderScene({ place, forecast, height }: HeaderSceneProps): ReactElement {
-  const { top, bottom } = getSkyColors(place, forecast, useNow());
+export function HeaderScene({ scene, place, forecast, height }: HeaderSceneProps): ReactElement {
+  const formatter = useFormatter();
+  const isRtl = useIsRightToLeft();
+  const now = useNow();
+  const frame = useMemo(
+    () =>
+      buildSceneFrame({
+        scene,
+        place,
+        forecast,
+        now,
+        formatter,
+        composition: { type: 'header', isRtl },
+      }),
+    [scene, place, forecast, now, formatter, isRtl],
+  );
   return (
     <View
       aria-hidden
       className="absolute inset-x-0 top-0"
       style={{ height: height + PANEL_OVERLAP }}
     >
-      <Gradient colors={[top, bottom]} />
+      <SceneView frame={frame} isAnimated={useIsFocused()} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SceneText } from '@/components/ui/scene-text';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { DEFAULT_SCENE } from '@/services/scene/scene-catalog';
 
 const SCENE_HEIGHT_FRACTION = 0.44;
 
@@ -28,7 +29,7 @@ export function OnboardingLayout(props: OnboardingLayoutProps): ReactElement {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
-      <HeaderScene place={null} forecast={null} height={sceneHeight} />
+      <HeaderScene scene={DEFAULT_SCENE} place={null} forecast={null} height={sceneHeight} />
       <ScrollView contentContainerClassName="grow" showsVerticalScrollIndicator={false}>
         <View className="gap-1 px-5 pt-4 pb-6" style={{ minHeight: sceneHeight - insets.top }}>
           <SceneText role="heading" variant="title" className="text-[40px] leading-[48px]">

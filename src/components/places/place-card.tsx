@@ -85,6 +85,7 @@ export function PlaceCard({ place, accessory, ...pressableProps }: PlaceCardProp
         </Pressable>
       </View>
       {accessory}
+      <View className="pointer-events-none absolute inset-0 rounded-xl border border-white/15" />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactEl
       <SceneText
         testID="current-temperature"
         maxFontSizeMultiplier={1}
-        className="-mt-2 text-[84px] leading-[92px] font-extralight tracking-[-2px]"
+        className="-mt-2 text-[84px] leading-[92px] font-light tracking-[-2px]"
       >
         {formatTemperature(conditions.temperature)}
       </SceneText>

@@ -6,6 +6,7 @@ import { HeaderScene } from '@/components/layout/header-scene';
 import { LightStatusBar } from '@/components/layout/light-status-bar';
 import type { Place } from '@/services/places/place';
 import { selectPlace } from '@/services/places/places.service';
+import { DEFAULT_SCENE } from '@/services/scene/scene-catalog';
 import { useForecastEntry } from '@/stores/forecast-store';
 import { usePlaces } from '@/stores/places-store';
 import { reportSaveFailure } from '@/stores/toast-store';
@@ -23,7 +24,7 @@ export function TodayScreen({ place }: { place: Place }): ReactElement {
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
-      <HeaderScene place={place} forecast={forecast} height={sceneHeight} />
+      <HeaderScene scene={DEFAULT_SCENE} place={place} forecast={forecast} height={sceneHeight} />
       <PlacePager
         places={places}
         selectedIndex={places.indexOf(place)}
