@@ -1,0 +1,1 @@
+"""Offline renderer for the Realistic scenes. See docs/developer/realistic-scenery.md."""

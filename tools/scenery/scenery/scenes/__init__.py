@@ -1,0 +1,1 @@
+"""One module per scene, each with a build_scene function."""
