@@ -100,6 +100,7 @@ export function LayerContent({
         <Tiles {...grid}>
           <Image
             source={getSceneImage(source.assetId)}
+            testID="scene-image"
             contentFit="fill"
             cachePolicy="memory"
             loading="eager"

@@ -12,6 +12,7 @@ import {
   isFreezingRain,
 } from '@/services/forecast/weather-code';
 
+import { createCache } from './cache';
 import type { SceneAdvice } from './scene-conditions';
 
 export type CaptionText = { temperature: string; line: string };
@@ -26,6 +27,8 @@ const PARTLY_CLOUDY_CODE = 2;
 const SEVERE_WIND_KMH = 50;
 const SEVERE_HEAT_CELSIUS = 33;
 const SEVERE_COLD_CELSIUS = -15;
+
+const getCachedText = createCache<string>(300);
 
 function getDayPeriod(forecast: Forecast, now: number): DayPeriod {
   const hour = getLocalMinutes(now, forecast.utcOffsets) / MINUTES_PER_HOUR;
@@ -61,12 +64,14 @@ function getSkyKind(weatherCode: number, isDay: boolean): SkyKind {
 function describeSky(
   conditions: CurrentConditions,
   period: DayPeriod,
-  { t }: Formatter,
+  { t, language }: Formatter,
 ): string | null {
   const severeKind = getSevereKind(conditions);
   if (severeKind) return t(`caption.severe.${severeKind}`);
   if (conditions.weatherCode === null) return null;
-  return t(`caption.sky.${period}.${getSkyKind(conditions.weatherCode, conditions.isDay)}`);
+  const key =
+    `caption.sky.${period}.${getSkyKind(conditions.weatherCode, conditions.isDay)}` as const;
+  return getCachedText(`${language} ${key}`, () => t(key));
 }
 
 /** The most useful next thing: a change of weather, the umbrella, or else what to wear. */
@@ -89,10 +94,11 @@ function describeDetail(
 }
 
 /** Breaks between the sentences when they need two lines and each fits on one. */
-function joinSentences(sky: string, detail: string, { t }: Formatter): string {
+function joinSentences(sky: string, detail: string, { t, language }: Formatter): string {
   const needsTwoLines = sky.length + detail.length > LINE_CHARACTER_COUNT;
   const fitsEach = Math.max(sky.length, detail.length) <= LINE_CHARACTER_COUNT;
-  return t(needsTwoLines && fitsEach ? 'caption.twoLines' : 'caption.line', { sky, detail });
+  const key = needsTwoLines && fitsEach ? 'caption.twoLines' : 'caption.line';
+  return getCachedText(`${language} ${sky} ${detail}`, () => t(key, { sky, detail }));
 }
 
 /** Returns null outside the forecast. */

@@ -48,10 +48,14 @@ function getLuminance(color: Rgb): number {
   );
 }
 
+function compareLuminances(first: number, second: number): number {
+  const ratio = (first + 0.05) / (second + 0.05);
+  return ratio > 1 ? ratio : 1 / ratio;
+}
+
 /** The WCAG contrast ratio, from 1 to 21. */
 export function getContrastRatio(first: Rgb, second: Rgb): number {
-  const ratio = (getLuminance(first) + 0.05) / (getLuminance(second) + 0.05);
-  return Math.max(ratio, 1 / ratio);
+  return compareLuminances(getLuminance(first), getLuminance(second));
 }
 
 /** WCAG's 4.5, plus a margin for 8-bit rounding. */
@@ -60,14 +64,12 @@ const OPACITY_STEP_COUNT = 25;
 
 /** The lowest opacity of `overlay` at which `text` is readable over each of `backdrops`. */
 export function getOverlayOpacity(text: Rgb, overlay: Rgb, backdrops: readonly Rgb[]): number {
+  const textLuminance = getLuminance(text);
   let step = 0;
   for (const backdrop of backdrops) {
-    while (
-      step < OPACITY_STEP_COUNT &&
-      getContrastRatio(text, mixColors(backdrop, overlay, step / OPACITY_STEP_COUNT)) <
-        TARGET_CONTRAST_RATIO
-    ) {
-      step += 1;
+    for (; step < OPACITY_STEP_COUNT; step += 1) {
+      const luminance = getLuminance(mixColors(backdrop, overlay, step / OPACITY_STEP_COUNT));
+      if (compareLuminances(textLuminance, luminance) >= TARGET_CONTRAST_RATIO) break;
     }
   }
   return step / OPACITY_STEP_COUNT;

@@ -1,8 +1,9 @@
-import { getMoonIllumination, getPosition } from 'suncalc';
+import { getMoonIllumination, getPosition, type MoonIllumination } from 'suncalc';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import type { Coordinates } from '@/services/places/place';
 
+import { createCache } from './cache';
 import { clamp, floorMod, getFraction, quantize } from './scene-math';
 
 export const NIGHT_LEVEL = -1;
@@ -33,6 +34,7 @@ const TWILIGHT_BAND_MS = 30 * MINUTE_MS;
 const TWILIGHT_BAND_DEGREES = 6;
 const ARC_TOP_DEGREES = 25;
 const MOON_PHASE_COUNT = 24;
+const MOON_SAMPLE_INTERVAL_MS = 12 * HOUR_MS;
 
 function createSunState(state: SunState): SunState {
   const level = clamp(state.level, NIGHT_LEVEL, DAY_LEVEL);
@@ -84,8 +86,14 @@ export function getSunStateFromClock(utcOffsetSeconds: number, now: number): Sun
   );
 }
 
+const getCachedIllumination = createCache<MoonIllumination>(50);
+
 export function getMoonState(latitude: number, now: number): MoonState {
-  const phase = quantize(getMoonIllumination(new Date(now)).phase, MOON_PHASE_COUNT) % 1;
+  const sampledAt = Math.round(now / MOON_SAMPLE_INTERVAL_MS) * MOON_SAMPLE_INTERVAL_MS;
+  const illumination = getCachedIllumination(sampledAt, () =>
+    getMoonIllumination(new Date(sampledAt)),
+  );
+  const phase = quantize(illumination.phase, MOON_PHASE_COUNT) % 1;
   const isWaxing = phase < 0.5;
   return { phase, isLitOnRight: latitude >= 0 ? isWaxing : !isWaxing };
 }

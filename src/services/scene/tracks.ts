@@ -1,9 +1,12 @@
+import { createCache } from './cache';
 import type { Keyframe, Layer, Track, TrackProperty } from './scene-format';
 import { quantize } from './scene-math';
 
 type TrackRange = { from: number; to: number; durationMs: number; phase?: number };
 
 const OSCILLATION_SEGMENT_COUNT = 12;
+
+const getCachedKeyframes = createCache<Keyframe[]>(200);
 
 /** Moves at constant speed from `from` to `to`, then starts again. */
 export function createLinearTrack(
@@ -22,11 +25,13 @@ export function createOscillatingTrack(
   property: TrackProperty,
   { from, to, durationMs, phase = 0 }: TrackRange,
 ): Track {
-  const keyframes = Array.from({ length: OSCILLATION_SEGMENT_COUNT + 1 }, (_, index): Keyframe => {
-    const offset = index / OSCILLATION_SEGMENT_COUNT;
-    const amount = (1 - Math.cos(2 * Math.PI * offset)) / 2;
-    return [quantize(offset, 100), quantize(from + (to - from) * amount, 100)];
-  });
+  const keyframes = getCachedKeyframes(`${from} ${to}`, () =>
+    Array.from({ length: OSCILLATION_SEGMENT_COUNT + 1 }, (_, index): Keyframe => {
+      const offset = index / OSCILLATION_SEGMENT_COUNT;
+      const amount = (1 - Math.cos(2 * Math.PI * offset)) / 2;
+      return [quantize(offset, 100), quantize(from + (to - from) * amount, 100)];
+    }),
+  );
   return { property, durationMs: Math.round(durationMs), phase, keyframes };
 }
 

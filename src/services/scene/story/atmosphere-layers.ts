@@ -42,6 +42,29 @@ export function buildFogLayers(plane: FogPlane, index: number, context: StoryCon
   ];
 }
 
+/** Wisps of fog in the sky, in front of the sun: beside the header's text, or below a top caption. */
+export function buildSkyFogLayers({ weather, composition, crop }: StoryContext): Layer[] {
+  if (weather.fog === 0) return [];
+  const rows =
+    composition.type === 'header' ? [130, 380, 600].map((y) => crop[1] + y) : [120, 900, 1080];
+  let [x, width] = [-FOG_SWAY, SCENE_WIDTH + 2 * FOG_SWAY];
+  if (composition.type === 'header') [x, width] = [composition.isRtl ? -400 : 900, 940];
+  return rows.map((y, index) => ({
+    id: `sky-fog-${index}`,
+    source: createArtSource(art.fogWisps, 0.25),
+    rect: [x, y, width, 240],
+    opacity: 0.45 + 0.15 * index,
+    tracks: [
+      createOscillatingTrack('translateX', {
+        from: -40,
+        to: 40,
+        durationMs: 21_000,
+        phase: index / 4,
+      }),
+    ],
+  }));
+}
+
 export function buildFlashLayers({ weather, scene }: StoryContext): Layer[] {
   if (!weather.hasThunder) return [];
   return [

@@ -121,14 +121,15 @@ export function buildMoonLayers(context: StoryContext): Layer[] {
 function drawStarField(seed: number): string {
   const random = createRandom(seed);
   const [width, height] = STAR_FIELD_SIZE;
-  const pickPoint = (): string =>
-    `M${Math.round(20 + random() * (width - 40))} ${Math.round(20 + random() ** 1.3 * (height - 40))}`;
+  const pickPoint = (maxY = height): string =>
+    `M${Math.round(20 + random() * (width - 40))} ${Math.round(20 + random() ** 1.3 * (maxY - 40))}`;
   const drawDots = (count: number, size: number, color: string): string => {
     const dots = Array.from({ length: count }, () => `${pickPoint()}h.1`).join('');
     return `<path d='${dots}' stroke='${color}' stroke-width='${size}' stroke-linecap='round'/>`;
   };
   const sparkle = 'm0-14q2 12 14 14q-12 2-14 14q-2-12-14-14q12-2 14-14z';
-  const sparkles = `<path d='${pickPoint()}${sparkle}${pickPoint()}${sparkle}' fill='#fff4cf'/>`;
+  // The large ones stay above the rows on which text is drawn.
+  const sparkles = `<path d='${pickPoint(400)}${sparkle}${pickPoint(400)}${sparkle}' fill='#fff4cf'/>`;
   return (
     drawDots(46, 3, '#a9bdf0') + drawDots(18, 4.5, '#e4ebff') + drawDots(5, 7, '#fff') + sparkles
   );
@@ -140,9 +141,9 @@ const STAR_FIELDS = [3100, 4700, 6900].map((durationMs, index) => ({
   tracks: [createOscillatingTrack('opacity', { from: 1, to: 0.3, durationMs, phase: index / 8 })],
 }));
 
-export function buildStarLayers({ sun, weather, crop }: StoryContext): Layer[] {
+export function buildStarLayers({ sun, weather }: StoryContext): Layer[] {
   const opacity = quantize(getFraction(sun.level, -0.3, -1) * (1 - weather.overcast), 5);
   if (opacity === 0) return [];
-  const rect: Rect = [0, Math.round(crop[1] / 2), ...STAR_FIELD_SIZE];
+  const rect: Rect = [0, 0, ...STAR_FIELD_SIZE];
   return STAR_FIELDS.map((field) => ({ ...field, rect, opacity }));
 }

@@ -21,12 +21,12 @@ type Cloud = {
 // prettier-ignore
 const CLOUDS: readonly Cloud[] = [
   { art: art.cloudWisp,  width: 620, y: { open: 1090, aroundCaption: 1090, header: 760 }, speed: 0.4,  phase: 0.36, minCover: 0.25 },
-  { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: 640 }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
-  { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 540 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
-  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 480 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
-  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 90 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
-  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 400 }, speed: 1,    phase: 0.33, minCover: 0.5 },
-  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: 10 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
+  { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: 660 }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
+  { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 230 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
+  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 440 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
+  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 130 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
+  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 380 }, speed: 1,    phase: 0.33, minCover: 0.5 },
+  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: -90 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
 ];
 
 /** From the top of the sky down. The lower banks are farther away, so smaller and slower. */
@@ -91,8 +91,10 @@ function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): La
 }
 
 export function buildCloudLayers(context: StoryContext): Layer[] {
-  const { cloudCover, overcast } = context.weather;
-  if (overcast > 0) return [];
+  const { cloudCover, overcast, rain } = context.weather;
+  // A deck needs no more clouds, except where the header's scrim has dimmed a light one.
+  const isDeckDimmed = context.composition.type === 'header' && rain === 0;
+  if (overcast > 0 && !isDeckDimmed) return [];
   return CLOUDS.flatMap((cloud, index) =>
     cloudCover >= cloud.minCover ? [buildCloudLayer(cloud, index, context)] : [],
   );

@@ -5,7 +5,7 @@ import { HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
 import { type Layer, type Rect, SCENE_HEIGHT, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
 import { getFraction, quantize } from '../scene-math';
 import { getLighting, type Lighting } from '../sky-lighting';
-import { buildFlashLayers, FLASH_OPACITY } from './atmosphere-layers';
+import { buildFlashLayers, buildSkyFogLayers, FLASH_OPACITY } from './atmosphere-layers';
 import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
 import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
 import { buildBirdLayers, buildGustLayers, buildShootingStarLayers } from './passing-layers';
@@ -121,6 +121,7 @@ export function createStoryScene(scene: StorySceneDefinition): Scene {
           ...buildSunLayers(context),
           ...buildMoonLayers(context),
           ...buildCloudLayers(context),
+          ...buildSkyFogLayers(context),
           ...buildBirdLayers(context),
           ...buildPlaneLayers(context).filter((layer) => canEnterCrop(layer, crop)),
           ...buildGustLayers(context),

@@ -49,7 +49,8 @@ function buildArtLayers(plane: ArtPlane, index: number, context: StoryContext): 
     tracks.push(createSwayTrack(plane.swayDegrees, index, context.weather.windSpeedKmh));
   }
   const source = createArtSource(plane.art, plane.resolution);
-  return [{ id: plane.id, source, rect, opacity, pivot: plane.pivot, tracks }];
+  // The prefix keeps a scene's ids apart from those of the effects.
+  return [{ id: `plane-${plane.id}`, source, rect, opacity, pivot: plane.pivot, tracks }];
 }
 
 export function buildPlaneLayers(context: StoryContext): Layer[] {

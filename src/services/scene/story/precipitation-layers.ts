@@ -1,5 +1,8 @@
+import { createCache } from '../cache';
 import { createRandom } from '../random';
+import type { SceneComposition } from '../scene';
 import type { Layer, Rect, Size, SvgSource, Track } from '../scene-format';
+import { quantize } from '../scene-math';
 import { DRIZZLE_STRENGTH } from '../scene-weather';
 import { createLinearTrack, createOscillatingTrack } from '../tracks';
 import type { StoryContext } from './story-context';
@@ -17,12 +20,10 @@ type Depth = (typeof DEPTHS)[number];
 const TILE_RESOLUTION = 0.5;
 const SNOW_SWAY = 36;
 
-const tileSources = new Map<string, SvgSource>();
+const getCachedSource = createCache<SvgSource>(50);
 
 function getTileSource(key: string, tile: Size, drawTile: () => string): SvgSource {
-  const source = tileSources.get(key) ?? createSvgSource(tile, drawTile(), TILE_RESOLUTION);
-  tileSources.set(key, source);
-  return source;
+  return getCachedSource(key, () => createSvgSource(tile, drawTile(), TILE_RESOLUTION));
 }
 
 /** Path data for `count` strokes of (`dx`, `dy`). One that crosses an edge continues opposite. */
@@ -72,7 +73,16 @@ function getScrollRect([x, y, width, height]: Rect, tile: Size): Rect {
   return [x - tile[0], y - tile[1], width + tile[0], height + tile[1]];
 }
 
-function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryContext): Layer {
+/** Fainter in the header, where drops and flakes pass behind small white text. */
+function getOpacity(opacity: number, composition: SceneComposition): number {
+  return quantize(composition.type === 'header' ? 0.7 * opacity : opacity, 100);
+}
+
+function buildRainLayer(
+  depth: Depth,
+  index: number,
+  { weather, crop, composition }: StoryContext,
+): Layer {
   const { tile, size } = depth;
   const isDrizzle = weather.rain <= DRIZZLE_STRENGTH;
   const slant = getSlant(weather.windSpeedKmh);
@@ -90,7 +100,7 @@ function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryCon
     ),
     rect: getScrollRect(crop, tile),
     tile,
-    opacity: depth.opacity,
+    opacity: getOpacity(depth.opacity, composition),
     tracks: [
       createScrollTrack('translateX', tile[0], slant * speed),
       createScrollTrack('translateY', tile[1], speed),
@@ -98,7 +108,11 @@ function buildRainLayer(depth: Depth, index: number, { weather, crop }: StoryCon
   };
 }
 
-function buildSnowLayer(depth: Depth, index: number, { weather, crop }: StoryContext): Layer {
+function buildSnowLayer(
+  depth: Depth,
+  index: number,
+  { weather, crop, composition }: StoryContext,
+): Layer {
   const { tile, size } = depth;
   const count = Math.round(depth.particleCount * 0.85 * weather.snow);
   const speed = size * (90 + 90 * weather.snow);
@@ -126,7 +140,7 @@ function buildSnowLayer(depth: Depth, index: number, { weather, crop }: StoryCon
     ),
     rect: getScrollRect(crop, tile),
     tile,
-    opacity: depth.opacity + 0.35,
+    opacity: getOpacity(depth.opacity + 0.35, composition),
     tracks: [sideways, createScrollTrack('translateY', tile[1], speed)],
   };
 }

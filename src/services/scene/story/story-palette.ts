@@ -1,3 +1,4 @@
+import { createCache } from '../cache';
 import { getPaleScrimColor, PALE_SCRIM_SLOT } from '../caption-scrim';
 import { formatColor, mixColors, parseColor, type Rgb, WHITE } from '../color';
 import { getScrimColor, SCRIM_SLOT } from '../header-scrim';
@@ -15,7 +16,6 @@ export const LIGHTNING_COLOR = parseColor('#d9d4ff');
 const LOW_SUN_COLOR = parseColor('#ffb35c');
 const HIGH_SUN_COLOR = parseColor('#fff3bf');
 const MOONLIGHT_COLOR = parseColor('#b9cbf7');
-const MAX_CACHED_PALETTE_COUNT = 100;
 const LANTERN_LIGHT = parseColor('#fff0dc');
 
 /** The slots that every scene may use besides those of its materials. */
@@ -112,16 +112,15 @@ function buildPalette(
 export function createPaletteBuilder(
   scene: StorySceneDefinition,
 ): (conditions: SceneConditions, lighting: Lighting) => Palette {
-  const palettes = new Map<string, Palette>();
+  const getCachedPalette = createCache<Palette>(100);
   let sceneSlots: MaterialSlot[] | undefined;
   return (conditions, lighting) => {
-    sceneSlots ??= resolveSceneSlots(scene);
     const { level, isMorning } = conditions.sun;
     const { overcast, rain, snow, fog, snowCover, hasThunder } = conditions.weather;
     const key = [level, isMorning, overcast, rain, snow, fog, snowCover, hasThunder].join();
-    const palette = palettes.get(key) ?? buildPalette(sceneSlots, conditions, lighting);
-    if (palettes.size >= MAX_CACHED_PALETTE_COUNT) palettes.clear();
-    palettes.set(key, palette);
-    return palette;
+    return getCachedPalette(key, () => {
+      sceneSlots ??= resolveSceneSlots(scene);
+      return buildPalette(sceneSlots, conditions, lighting);
+    });
   };
 }
