@@ -7,8 +7,8 @@ import { runCommand } from './processes';
 import { ROOT_DIRECTORY, SetupError } from './project';
 
 const OUTPUT_PATTERNS = ['{assets,docs,modules,src,targets}/**', 'server/openapi.json'];
-/** Rendered bitmaps differ between machines, so their generator is not checked. */
-const UNCHECKED_GENERATORS = ['generate:brand'];
+/** Rendered bitmaps differ between machines, so their generators are not checked. */
+const UNCHECKED_GENERATORS = ['generate:brand', 'generate:wallpaper'];
 
 function hashFiles(): Map<string, string> {
   const files = globSync(OUTPUT_PATTERNS, { cwd: ROOT_DIRECTORY, withFileTypes: true })
