@@ -1,5 +1,8 @@
 import type { Scene } from './scene';
+import { forestCabin } from './story/scenes/forest-cabin';
 import { lakesideVillage } from './story/scenes/lakeside-village';
+import { lighthouseCoast } from './story/scenes/lighthouse-coast';
+import { riceTerraces } from './story/scenes/rice-terraces';
 
 /** The free default, and the scene for an id that is no longer in the catalogue. */
 export const DEFAULT_SCENE = lakesideVillage;
@@ -7,6 +10,9 @@ export const DEFAULT_SCENE = lakesideVillage;
 // prettier-ignore
 export const SCENES: readonly Scene[] = [
   lakesideVillage,
+  lighthouseCoast,
+  forestCabin,
+  riceTerraces,
 ];
 
 export function getScene(id: string): Scene {
