@@ -1,4 +1,4 @@
-import { mixColors, parseColor, type Rgb } from './color';
+import { getOverlayOpacity, mixColors, multiplyColors, parseColor, type Rgb, WHITE } from './color';
 import { getFraction } from './scene-math';
 import type { SceneWeather } from './scene-weather';
 import { DAY_LEVEL, NIGHT_LEVEL, type SunState } from './sky-position';
@@ -86,4 +86,24 @@ export function getLighting(sun: SunState, weather: SceneWeather): Lighting {
   // Some of the colour of sunrise and sunset shows through any cloud.
   const twilight = 1 - getFraction(Math.abs(sun.level), 0, 1);
   return mixLighting(getClearLighting(sun), overcast, weather.overcast * (1 - 0.26 * twilight));
+}
+
+const DIMMING_FILTER = parseColor('#5e7ca6');
+
+/** Darkens a closed sky for white text. Unlike a scrim, this keeps the contrast within the clouds. */
+export function dimOvercastSky(lighting: Lighting): Lighting {
+  const amount = getOverlayOpacity(WHITE, multiplyColors(lighting.cloud, DIMMING_FILTER), [
+    lighting.cloud,
+  ]);
+  const dim = (color: Rgb, weight = 1): Rgb =>
+    multiplyColors(color, mixColors(WHITE, DIMMING_FILTER, amount * weight));
+  return {
+    ...lighting,
+    skyTop: dim(lighting.skyTop),
+    skyMiddle: dim(lighting.skyMiddle),
+    skyLow: dim(lighting.skyLow, 0.8),
+    skyHorizon: dim(lighting.skyHorizon, 0.35),
+    cloud: dim(lighting.cloud),
+    cloudShade: dim(lighting.cloudShade),
+  };
 }

@@ -53,7 +53,7 @@ export function buildSkyFogLayers({ weather, composition, crop }: StoryContext):
     id: `sky-fog-${index}`,
     source: createArtSource(art.fogWisps, 0.25),
     rect: [x, y, width, 240],
-    opacity: 0.45 + 0.15 * index,
+    opacity: 0.3 + 0.15 * index,
     tracks: [
       createOscillatingTrack('translateX', {
         from: -40,

@@ -42,7 +42,11 @@ export const CHARACTER_ART = [
   art.dogTail,
 ];
 
-const TAIL_TRACK = createOscillatingTrack('rotate', { from: -10, to: 16, durationMs: 1400 });
+/** Slow enough on the wallpaper to leave a calm frame at the lower frame rate. */
+const TAIL_TRACKS = {
+  header: createOscillatingTrack('rotate', { from: -10, to: 16, durationMs: 1100 }),
+  full: createOscillatingTrack('rotate', { from: -6, to: 10, durationMs: 4800 }),
+};
 const UMBRELLA_TRACK = createOscillatingTrack('rotate', {
   from: -2,
   to: 2,
@@ -68,7 +72,7 @@ export function buildCharacterLayers(plane: CharacterPlane, context: StoryContex
   }
 
   return [
-    buildPart('dog-tail', art.dogTail, { pivot: TAIL_BASE, track: TAIL_TRACK }),
+    buildPart('dog-tail', art.dogTail, { pivot: TAIL_BASE, track: TAIL_TRACKS[composition.type] }),
     buildPart('dog', art.dog),
     ...(character.umbrella === 'open'
       ? [buildPart('umbrella-open', art.umbrellaOpen, { pivot: HAND, track: UMBRELLA_TRACK })]

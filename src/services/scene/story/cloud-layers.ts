@@ -9,8 +9,8 @@ import { createArtSource } from './svg-source';
 type Cloud = {
   art: Artwork;
   width: number;
-  /** The top edge: by default, clear of a top caption, and relative to the header crop. */
-  y: { open: number; aroundCaption: number; header: number };
+  /** The top edge: by default, clear of a top caption, and in the header crop, if shown there. */
+  y: { open: number; aroundCaption: number; header: number | null };
   /** Relative to the wind; nearer clouds are faster. */
   speed: number;
   phase: number;
@@ -20,13 +20,13 @@ type Cloud = {
 
 // prettier-ignore
 const CLOUDS: readonly Cloud[] = [
-  { art: art.cloudWisp,  width: 620, y: { open: 1090, aroundCaption: 1090, header: 760 }, speed: 0.4,  phase: 0.36, minCover: 0.25 },
-  { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: 660 }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
-  { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 230 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
-  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 440 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
-  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 130 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
-  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: 380 }, speed: 1,    phase: 0.33, minCover: 0.5 },
-  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: -90 },  speed: 1.15, phase: 0.72, minCover: 0.75 },
+  { art: art.cloudWisp,  width: 620, y: { open: 1090, aroundCaption: 1090, header: 720 }, speed: 0.4,  phase: 0.36, minCover: 0.25 },
+  { art: art.cloudSmall, width: 300, y: { open: 960,  aroundCaption: 1040, header: null }, speed: 0.5,  phase: 0.68, minCover: 0.5 },
+  { art: art.cloudLong,  width: 560, y: { open: 880,  aroundCaption: 940,  header: 170 }, speed: 0.62, phase: 0.8,  minCover: 0.75 },
+  { art: art.cloudTall,  width: 470, y: { open: 700,  aroundCaption: 885,  header: 450 }, speed: 0.75, phase: 0.3,  minCover: 0.5 },
+  { art: art.cloudSmall, width: 400, y: { open: 430,  aroundCaption: 290,  header: 330 }, speed: 0.86, phase: 0.7,  minCover: 0.25 },
+  { art: art.cloudLong,  width: 760, y: { open: 190,  aroundCaption: 90,   header: null }, speed: 1,    phase: 0.33, minCover: 0.5 },
+  { art: art.cloudTall,  width: 640, y: { open: 20,   aroundCaption: -30,  header: null },  speed: 1.15, phase: 0.72, minCover: 0.75 },
 ];
 
 /** From the top of the sky down. The lower banks are farther away, so smaller and slower. */
@@ -62,41 +62,32 @@ function getHeaderTracks(cloud: Cloud, isRtl: boolean, windSpeedKmh: number): Tr
   return [drift, { ...drift, property: 'opacity', keyframes }];
 }
 
-function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): Layer {
+function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): Layer[] {
   const { composition, crop, weather } = context;
-  const width = composition.type === 'header' ? Math.round(cloud.width * 0.8) : cloud.width;
+  const { width, phase } = cloud;
   const height = Math.round((width * cloud.art.rect[3]) / cloud.art.rect[2]);
   const layer = { id: `cloud-${index}`, source: createArtSource(cloud.art), opacity: 1 };
 
   if (composition.type === 'header') {
+    if (cloud.y.header === null) return [];
     const { isRtl } = composition;
     const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
-    return {
-      ...layer,
-      rect: [x, crop[1] + cloud.y.header, width, height],
-      tracks: getHeaderTracks(cloud, isRtl, weather.windSpeedKmh),
-    };
+    const tracks = getHeaderTracks(cloud, isRtl, weather.windSpeedKmh);
+    return [{ ...layer, rect: [x, crop[1] + cloud.y.header, width, height], tracks }];
   }
 
   const y = composition.captionPosition === 'top' ? cloud.y.aroundCaption : cloud.y.open;
   const distance = SCENE_WIDTH + width;
   const durationMs = getDriftDurationMs(distance, cloud.speed, weather.windSpeedKmh);
-  return {
-    ...layer,
-    rect: [-width, y, width, height],
-    tracks: [
-      createLinearTrack('translateX', { from: 0, to: distance, durationMs, phase: cloud.phase }),
-    ],
-  };
+  const drift = createLinearTrack('translateX', { from: 0, to: distance, durationMs, phase });
+  return [{ ...layer, rect: [-width, y, width, height], tracks: [drift] }];
 }
 
 export function buildCloudLayers(context: StoryContext): Layer[] {
-  const { cloudCover, overcast, rain } = context.weather;
-  // A deck needs no more clouds, except where the header's scrim has dimmed a light one.
-  const isDeckDimmed = context.composition.type === 'header' && rain === 0;
-  if (overcast > 0 && !isDeckDimmed) return [];
+  const { cloudCover, overcast } = context.weather;
+  if (overcast > 0) return [];
   return CLOUDS.flatMap((cloud, index) =>
-    cloudCover >= cloud.minCover ? [buildCloudLayer(cloud, index, context)] : [],
+    cloudCover >= cloud.minCover ? buildCloudLayer(cloud, index, context) : [],
   );
 }
 

@@ -4,11 +4,11 @@ import { buildHeaderScrim, getScrimColor } from '../header-scrim';
 import { HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
 import { type Layer, type Rect, SCENE_HEIGHT, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
 import { getFraction, quantize } from '../scene-math';
-import { getLighting, type Lighting } from '../sky-lighting';
+import { dimOvercastSky, getLighting, type Lighting } from '../sky-lighting';
 import { buildFlashLayers, buildSkyFogLayers, FLASH_OPACITY } from './atmosphere-layers';
 import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
 import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
-import { buildBirdLayers, buildGustLayers, buildShootingStarLayers } from './passing-layers';
+import { buildGustLayers, buildShootingStarLayers } from './passing-layers';
 import { buildPlaneLayers } from './plane-layers';
 import { buildPrecipitationLayers } from './precipitation-layers';
 import type { StoryContext } from './story-context';
@@ -106,11 +106,13 @@ export function createStoryScene(scene: StorySceneDefinition): Scene {
     buildPicture(conditions, composition) {
       const crop = composition.type === 'header' ? headerCrop : SCENE_RECT;
       const context: StoryContext = { ...conditions, scene, composition, crop };
-      const lighting = getLighting(conditions.sun, conditions.weather);
+      const isDimmed = composition.type === 'header' && conditions.weather.overcast > 0;
+      const openLighting = getLighting(conditions.sun, conditions.weather);
+      const lighting = isDimmed ? dimOvercastSky(openLighting) : openLighting;
       const scrim = buildScrim(context, lighting);
       return {
         crop,
-        palette: getPalette(conditions, lighting),
+        palette: getPalette(conditions, lighting, isDimmed),
         layers: [
           skyLayer,
           ...buildDeckLayers(context),
@@ -122,7 +124,6 @@ export function createStoryScene(scene: StorySceneDefinition): Scene {
           ...buildMoonLayers(context),
           ...buildCloudLayers(context),
           ...buildSkyFogLayers(context),
-          ...buildBirdLayers(context),
           ...buildPlaneLayers(context).filter((layer) => canEnterCrop(layer, crop)),
           ...buildGustLayers(context),
           ...buildPrecipitationLayers(context),

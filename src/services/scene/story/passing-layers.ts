@@ -1,7 +1,7 @@
 /** Small things that cross the picture now and then. */
 import type { Keyframe, Layer, Track, TrackProperty } from '../scene-format';
 import { NIGHT_LEVEL } from '../sky-position';
-import { createLinearTrack, createOscillatingTrack } from '../tracks';
+import { createLinearTrack } from '../tracks';
 import { art } from './generated/common';
 import type { StoryContext } from './story-context';
 import { createArtSource } from './svg-source';
@@ -17,11 +17,6 @@ const SHOOTING_STAR_TRACKS = [
   createShootingStarTrack('translateX', [[0, 0], [0.025, 460], [1, 460]]),
   createShootingStarTrack('translateY', [[0, 0], [0.025, 204], [1, 204]]),
   createShootingStarTrack('opacity', [[0, 0], [0.008, 1], [0.025, 0], [1, 0]]),
-];
-
-const BIRD_TRACKS = [
-  createLinearTrack('translateX', { from: 0, to: 3200, durationMs: 110_000, phase: 0.36 }),
-  createOscillatingTrack('translateY', { from: 0, to: -22, durationMs: 7000 }),
 ];
 
 const GUSTS = [
@@ -40,24 +35,23 @@ const GUSTS = [
   };
 });
 
-export function buildShootingStarLayers({ sun, weather, composition }: StoryContext): Layer[] {
-  if (sun.level > NIGHT_LEVEL || weather.overcast > 0 || composition.type === 'header') return [];
-  const source = createArtSource(art.shootingStar);
+/** Only in the header: a fast track would hold the wallpaper at its full frame rate all night. */
+export function buildShootingStarLayers({
+  sun,
+  weather,
+  composition,
+  crop,
+}: StoryContext): Layer[] {
+  if (sun.level > NIGHT_LEVEL || weather.overcast > 0 || composition.type !== 'header') return [];
   return [
     {
       id: 'shooting-star',
-      source,
-      rect: [380, 120, 240, 110],
+      source: createArtSource(art.shootingStar),
+      rect: [composition.isRtl ? -100 : 740, crop[1] + 140, 240, 110],
       opacity: 1,
       tracks: SHOOTING_STAR_TRACKS,
     },
   ];
-}
-
-export function buildBirdLayers({ sun, weather, composition }: StoryContext): Layer[] {
-  if (sun.level < 0 || weather.overcast > 0 || composition.type === 'header') return [];
-  const source = createArtSource(art.birds);
-  return [{ id: 'birds', source, rect: [-180, 915, 176, 72], opacity: 1, tracks: BIRD_TRACKS }];
 }
 
 /** Rain and snow show the wind by their slant; a dry wind needs these. */

@@ -60,7 +60,7 @@ function getSharedColors(conditions: SceneConditions, lighting: Lighting): Recor
     'cloud-shade': lighting.cloudShade,
     sun: mixColors(sunGlow, WHITE, 0.62),
     'sun-glow': sunGlow,
-    'moon-dark': mixColors(lighting.skyLow, MOONLIGHT_COLOR, 0.16),
+    'moon-dark': mixColors(lighting.skyLow, MOONLIGHT_COLOR, 0.2),
     glint: mixColors(glint, lighting.skyHorizon, 0.25 + 0.6 * conditions.weather.overcast),
     mist: mixColors(lighting.skyHorizon, WHITE, 0.08 + 0.3 * daylight),
     [PALE_SCRIM_SLOT]: getPaleScrimColor(lighting.skyMiddle),
@@ -111,13 +111,23 @@ function buildPalette(
 /** Returns a function that builds the palette of `scene`, and remembers its recent results. */
 export function createPaletteBuilder(
   scene: StorySceneDefinition,
-): (conditions: SceneConditions, lighting: Lighting) => Palette {
+): (conditions: SceneConditions, lighting: Lighting, isDimmed: boolean) => Palette {
   const getCachedPalette = createCache<Palette>(100);
   let sceneSlots: MaterialSlot[] | undefined;
-  return (conditions, lighting) => {
+  return (conditions, lighting, isDimmed) => {
     const { level, isMorning } = conditions.sun;
     const { overcast, rain, snow, fog, snowCover, hasThunder } = conditions.weather;
-    const key = [level, isMorning, overcast, rain, snow, fog, snowCover, hasThunder].join();
+    const key = [
+      level,
+      isMorning,
+      overcast,
+      rain,
+      snow,
+      fog,
+      snowCover,
+      hasThunder,
+      isDimmed,
+    ].join();
     return getCachedPalette(key, () => {
       sceneSlots ??= resolveSceneSlots(scene);
       return buildPalette(sceneSlots, conditions, lighting);
