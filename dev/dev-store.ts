@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { StoreStatus } from '@/services/billing/billing';
+
 export const LOCATION_SCRIPTS = [
   'seoul',
   'berlin',
@@ -14,11 +16,36 @@ export const LOCATION_SCRIPTS = [
 
 export type LocationScript = (typeof LOCATION_SCRIPTS)[number];
 
+export const BILLING_SCRIPTS = [
+  'success',
+  'pending',
+  'cancelled',
+  'failure',
+  'slow',
+  'unreachable',
+] as const;
+
+/** `still` is iOS. `unsupported` is an Android device without live wallpapers. */
+export const WALLPAPER_SCRIPTS = ['live', 'still', 'unsupported'] as const;
+
+export const EMPTY_STORE_STATUS: StoreStatus = {
+  isSubscribed: false,
+  plusExpiresAt: null,
+  isPending: false,
+  previewStartedAt: null,
+};
+
 export interface DevState {
   /** Added to the device clock. */
   clockOffsetMs: number;
   isOffline: boolean;
   locationScript: LocationScript;
+  billingScript: (typeof BILLING_SCRIPTS)[number];
+  /** The store account, which outlives the app's data. */
+  storeStatus: StoreStatus;
+  wallpaperScript: (typeof WALLPAPER_SCRIPTS)[number];
+  isWallpaperActive: boolean;
+  sharedStillCount: number;
   isPanelButtonVisible: boolean;
 }
 
@@ -26,6 +53,11 @@ const INITIAL_STATE: DevState = {
   clockOffsetMs: 0,
   isOffline: false,
   locationScript: 'seoul',
+  billingScript: 'success',
+  storeStatus: EMPTY_STORE_STATUS,
+  wallpaperScript: 'live',
+  isWallpaperActive: false,
+  sharedStillCount: 0,
   isPanelButtonVisible: true,
 };
 

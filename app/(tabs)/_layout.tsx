@@ -9,6 +9,7 @@ export default function TabsLayout(): ReactElement {
       <Tabs.Screen name="today" />
       <Tabs.Screen name="forecast" />
       <Tabs.Screen name="places" />
+      <Tabs.Screen name="wallpaper" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );

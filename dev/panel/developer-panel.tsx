@@ -5,6 +5,7 @@ import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useDevStore } from '../dev-store';
 import { ClockSection, LocationSection, NetworkSection } from './device-sections';
 import { PanelButton } from './panel-controls';
+import { BillingSection, WallpaperSection } from './plus-sections';
 
 export function DeveloperPanel(): ReactElement {
   const isButtonVisible = useDevStore((state) => state.isPanelButtonVisible);
@@ -30,6 +31,8 @@ export function DeveloperPanel(): ReactElement {
           <ClockSection />
           <NetworkSection />
           <LocationSection />
+          <BillingSection />
+          <WallpaperSection />
         </ScrollView>
       </Modal>
     </>

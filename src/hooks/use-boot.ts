@@ -3,16 +3,23 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { findPlaceOrFirst } from '@/services/places/places.service';
 import { watchDevice } from '@/stores/device-store';
+import { useEntitlementStore } from '@/stores/entitlement-store';
 import { loadCachedForecast } from '@/stores/forecast-store';
 import { usePlacesStore } from '@/stores/places-store';
 import { useSettingsStore } from '@/stores/settings-store';
+import { useWallpaperStore } from '@/stores/wallpaper-store';
 
 import { useServices } from './use-services';
 
 type BootStatus = 'loading' | 'ready' | 'failed';
 
 async function loadStores(): Promise<void> {
-  await Promise.all([useSettingsStore.load(), usePlacesStore.load()]);
+  await Promise.all([
+    useSettingsStore.load(),
+    usePlacesStore.load(),
+    useEntitlementStore.load(),
+    useWallpaperStore.load(),
+  ]);
   const { places, selectedPlaceId } = usePlacesStore.getState();
   const selectedPlace = findPlaceOrFirst(places, selectedPlaceId);
   if (selectedPlace) await loadCachedForecast(selectedPlace);

@@ -1,6 +1,9 @@
+import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
 import type { LocationProvider } from './location/location-provider';
 import type { NetworkStatus } from './network/network-status';
+import type { WallpaperHost } from './wallpaper/wallpaper-host';
+import type { WidgetHost } from './widget/widget-host';
 
 export interface LayoutDirectionHost {
   /** Sets the direction of native views. On a phone, a change reloads the app. */
@@ -13,4 +16,7 @@ export interface Services {
   network: NetworkStatus;
   location: LocationProvider;
   layoutDirection: LayoutDirectionHost;
+  billing: Billing;
+  wallpaper: WallpaperHost;
+  widget: WidgetHost;
 }

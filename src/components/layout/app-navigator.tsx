@@ -39,6 +39,8 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name="search" />
           <Stack.Screen name="about" />
           <Stack.Screen name="privacy" />
+          <Stack.Screen name="terms" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
       </Stack>
       <ToastHost />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
+import { PlusSettings } from '@/components/plus/plus-settings';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.settings')}>
       <ScreenScrollView>
+        <PlusSettings />
         <DisplaySettings />
         <ListGroup footer={t('settings.dataFooter')}>
           <ListRow

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderScene } from '@/components/layout/header-scene';
 import { LightStatusBar } from '@/components/layout/light-status-bar';
+import { useActiveScene } from '@/hooks/use-active-scene';
 import type { Place } from '@/services/places/place';
 import { selectPlace } from '@/services/places/places.service';
-import { DEFAULT_SCENE } from '@/services/scene/scene-catalog';
+import { useNow } from '@/stores/device-store';
 import { useForecastEntry } from '@/stores/forecast-store';
 import { usePlaces } from '@/stores/places-store';
 import { reportSaveFailure } from '@/stores/toast-store';
@@ -19,12 +20,13 @@ const SCENE_HEIGHT_FRACTION = 0.45;
 export function TodayScreen({ place }: { place: Place }): ReactElement {
   const places = usePlaces();
   const { forecast } = useForecastEntry(place);
+  const scene = useActiveScene(forecast, useNow());
   const insets = useSafeAreaInsets();
   const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
-      <HeaderScene scene={DEFAULT_SCENE} place={place} forecast={forecast} height={sceneHeight} />
+      <HeaderScene scene={scene} place={place} forecast={forecast} height={sceneHeight} />
       <PlacePager
         places={places}
         selectedIndex={places.indexOf(place)}
