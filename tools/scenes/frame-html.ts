@@ -38,11 +38,11 @@ function renderLayer(layer: Layer, palette: Palette, scale: number, elapsedMs: n
 function renderCaption({ temperature, line, style }: Caption, viewport: Viewport): string {
   const layout = getCaptionLayout(viewport, style);
   return `<div style="position:absolute; left:${layout.centerX}px; top:${layout.centerY}px;
-    translate:-50% -50%; width:max-content; max-width:${layout.maxTextWidth}px; text-align:center; white-space:pre-line;
+    translate:-50% -50%; width:max-content; max-width:${layout.maxTextWidth}px; text-align:center;
     padding:${layout.paddingY}px ${layout.paddingX}px; border-radius:${layout.cornerRadius}px;
     color:${style.textColor}; background:${formatColor(parseColor(style.plateColor), layout.plateOpacity)}">
     <div style="font-weight:300; font-size:${layout.temperatureFontSize}px; line-height:${layout.temperatureLineHeight}px">${temperature}</div>
-    <div style="font-weight:500; font-size:${layout.lineFontSize}px; line-height:${layout.lineHeight}px">${line}</div>
+    <div style="white-space:pre-line; font-weight:500; font-size:${layout.lineFontSize}px; line-height:${layout.lineHeight}px">${line}</div>
   </div>`;
 }
 

@@ -23,10 +23,6 @@ export function buildSceneFrame(input: SceneFrameInput): SceneFrame {
   const position = composition.type === 'full' ? composition.captionPosition : null;
   const text = position && forecast && advice && getCaptionText(forecast, now, advice, formatter);
   if (!text) return frame;
-  const style = getCaptionStyle(
-    position,
-    isRightToLeft(formatter.language),
-    picture.topCaptionBackdrops,
-  );
+  const style = getCaptionStyle(position, isRightToLeft(formatter.language), picture);
   return { ...frame, caption: { ...text, style } };
 }

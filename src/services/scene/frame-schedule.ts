@@ -5,7 +5,7 @@ import { getSunState, type SceneMoment } from './scene-conditions';
 
 /** Every step divides an hour, so that frames start with the forecast's rows and at midnight. */
 const DENSE_STEPS = { regularMs: 15 * MINUTE_MS, twilightMs: 5 * MINUTE_MS };
-const SPARSE_STEPS = { regularMs: HOUR_MS, twilightMs: 20 * MINUTE_MS };
+const SPARSE_STEPS = { regularMs: HOUR_MS, twilightMs: 30 * MINUTE_MS };
 
 /**
  * The instants from `moment.now` until `endsAt` at which a frame starts: every 15 minutes for 24

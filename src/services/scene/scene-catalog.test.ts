@@ -104,7 +104,7 @@ describe.each(SCENES)('$id', (scene) => {
         type: 'full',
         captionPosition: 'top',
       });
-      const style = getCaptionStyle('top', false, picture.topCaptionBackdrops);
+      const style = getCaptionStyle('top', false, picture);
       return picture.topCaptionBackdrops.map((backdrop) => getCaptionContrast(style, backdrop));
     });
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
@@ -125,11 +125,24 @@ describe.each(SCENES.filter((scene) => scene.style === 'story'))('Story scene $i
   });
 });
 
-it.each(['center', 'bottom'] as const)('keeps a %s caption at 4.5:1 over white', (position) => {
-  expect(getCaptionContrast(getCaptionStyle(position, false, []), WHITE)).toBeGreaterThanOrEqual(
-    4.5,
-  );
-});
+it.each([
+  ['center', 'noon'],
+  ['center', 'night'],
+  ['bottom', 'noon'],
+  ['bottom', 'night'],
+] as const)(
+  'keeps a %s caption at %s at 4.5:1 over black and white',
+  (captionPosition, sampleName) => {
+    const { caption } = buildSampleFrame(DEFAULT_SCENE, sampleName, {
+      type: 'full',
+      captionPosition,
+    });
+    const ratios = [WHITE, parseColor('#000000')].map((color) =>
+      caption ? getCaptionContrast(caption.style, color) : 0,
+    );
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+  },
+);
 
 it('keeps white text at 4.5:1 on the sky colours in every light', () => {
   const colors = MOMENTS.flatMap(({ place, forecast, now }) =>

@@ -1,3 +1,5 @@
+import type { Outfit } from '@/constants/outfits';
+
 import type { Layer, Track } from '../scene-format';
 import { quantize } from '../scene-math';
 import { MAX_WIND_SPEED_KMH } from '../scene-weather';
@@ -9,8 +11,11 @@ import type { StoryContext } from './story-context';
 import type { ArtPlane } from './story-scene';
 import { createArtSource } from './svg-source';
 
+const COLD_OUTFITS: readonly Outfit[] = ['heavyCoat', 'coat', 'jacket'];
+
 function getVisibility({ visibleWhen }: ArtPlane, context: StoryContext): number {
   const { weather, sun, character } = context;
+  const isDry = weather.rain === 0 && weather.snow === 0;
   switch (visibleWhen) {
     case 'dark':
       return getLampLevel(context);
@@ -21,7 +26,11 @@ function getVisibility({ visibleWhen }: ArtPlane, context: StoryContext): number
     case 'snow':
       return weather.snowCover > 0 ? 1 : 0;
     case 'cold':
-      return ['heavyCoat', 'coat', 'jacket'].includes(character.outfit) ? 1 : 0;
+      return COLD_OUTFITS.includes(character.outfit) ? 1 : 0;
+    case 'dry':
+      return isDry ? 1 : 0;
+    case 'mildNight':
+      return sun.level < 0 && isDry && weather.snowCover === 0 ? 1 : 0;
     default:
       return 1;
   }

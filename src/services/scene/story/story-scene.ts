@@ -14,7 +14,7 @@ export type Material = {
   type?: 'water' | 'window' | 'glow';
 };
 
-export type Visibility = 'dark' | 'daylight' | 'fair' | 'snow' | 'cold';
+export type Visibility = 'dark' | 'daylight' | 'fair' | 'dry' | 'snow' | 'cold' | 'mildNight';
 
 export type ArtPlane = {
   type: 'art';
