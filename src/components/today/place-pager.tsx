@@ -15,6 +15,8 @@ import type { Place } from '@/services/places/place';
 
 /** A release counts as the position that the finger would reach after this long. */
 const FLING_SECONDS = 0.25;
+/** A swipe shorter than this, in pages, slides back. */
+const MIN_SWIPE_PAGES = 0.25;
 /** How far, in pages, the first and last page follow the finger outwards. */
 const OVERSCROLL_PAGES = 0.08;
 
@@ -71,7 +73,9 @@ export function PlacePager(props: PlacePagerProps): ReactElement {
     },
     onDeactivate: (event) => {
       const projected = position.get() - (event.velocityX * FLING_SECONDS) / stride;
-      const targetIndex = clamp(Math.round(projected), minIndex, maxIndex);
+      const distance = projected - selectedIndex;
+      const step = Math.abs(distance) < MIN_SWIPE_PAGES ? 0 : Math.sign(distance);
+      const targetIndex = clamp(selectedIndex + step, minIndex, maxIndex);
       scheduleOnRN(selectIndex, targetIndex);
       position.set(
         withTiming(targetIndex, { duration: 240 }, (isFinished) => {
