@@ -1,4 +1,6 @@
 import type { Scene } from './scene';
+import { cityRooftops } from './story/scenes/city-rooftops';
+import { desertOasis } from './story/scenes/desert-oasis';
 import { forestCabin } from './story/scenes/forest-cabin';
 import { lakesideVillage } from './story/scenes/lakeside-village';
 import { lighthouseCoast } from './story/scenes/lighthouse-coast';
@@ -10,6 +12,8 @@ export const DEFAULT_SCENE = lakesideVillage;
 // prettier-ignore
 export const SCENES: readonly Scene[] = [
   lakesideVillage,
+  cityRooftops,
+  desertOasis,
   lighthouseCoast,
   forestCabin,
   riceTerraces,
