@@ -1,3 +1,4 @@
+import { REALISTIC_SCENES } from './realistic/realistic-scenes';
 import type { Scene } from './scene';
 import { cityRooftops } from './story/scenes/city-rooftops';
 import { desertOasis } from './story/scenes/desert-oasis';
@@ -17,6 +18,7 @@ export const SCENES: readonly Scene[] = [
   lighthouseCoast,
   forestCabin,
   riceTerraces,
+  ...REALISTIC_SCENES,
 ];
 
 export function getScene(id: string): Scene {

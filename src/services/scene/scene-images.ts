@@ -1,8 +1,8 @@
-/** The Metro asset module of each image source, by `assetId`. Node tools must not import this file. */
-const IMAGES: Record<string, number> = {};
-
+/**
+ * The Metro asset module of a WebP file in assets/scenes/realistic/. `assetId` is its path there,
+ * without the extension. Only Metro provides `require.context`, so Node tools and tests cannot call this.
+ */
 export function getSceneImage(assetId: string): number {
-  const image = IMAGES[assetId];
-  if (image === undefined) throw new Error(`No scene image has the assetId "${assetId}".`);
-  return image;
+  const images = require.context('../../../assets/scenes/realistic', true, /\.webp$/);
+  return images<number>(`./${assetId}.webp`);
 }

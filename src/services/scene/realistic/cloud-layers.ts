@@ -1,0 +1,147 @@
+import { parseColor } from '../color';
+import { type Layer, SCENE_WIDTH } from '../scene-format';
+import type { SceneWeather } from '../scene-weather';
+import { DRIZZLE_STRENGTH } from '../scene-weather';
+import type { SunState } from '../sky-position';
+import { createLinearTrack } from '../tracks';
+import { getDriftDurationMs, getHeaderTracks, HEADER_CLOUD_START_X } from '../weather-motion';
+import { buildBandLayer } from './drifting-band';
+import type { RealisticContext } from './scenery';
+import { getSpriteSource } from './sprite-source';
+
+type Cumulus = {
+  shape: string;
+  width: number;
+  /** The top edge: by default, clear of a top caption, and relative to the header crop (null: absent). */
+  y: { open: number; aroundCaption: number; header: number | null };
+  speed: number;
+  phase: number;
+  /** Drawn from this cloud cover upward. */
+  minCover: number;
+};
+
+/** Far to near. */
+// prettier-ignore
+const CUMULI: readonly Cumulus[] = [
+  { shape: 'tall',   width: 820,  y: { open: 900, aroundCaption: 900,  header: 440 },  speed: 0.4,  phase: 0.66, minCover: 0.5 },
+  { shape: 'ragged', width: 620,  y: { open: 780, aroundCaption: 840,  header: null }, speed: 0.5,  phase: 0.3,  minCover: 0.25 },
+  { shape: 'flat',   width: 940,  y: { open: 430, aroundCaption: 90,   header: 200 },  speed: 0.7,  phase: 0.36, minCover: 0.5 },
+  { shape: 'ragged', width: 1100, y: { open: 40,  aroundCaption: -120, header: -20 },  speed: 0.9,  phase: 0.66, minCover: 0.75 },
+];
+
+export const DECK_COLOR = parseColor('#111925');
+
+/** The opacities are the range that tools/scenery/sky/clouds.py bakes into each sprite. */
+const DECKS = {
+  overcast: { spriteName: 'deck-overcast', minOpacity: 0, maxOpacity: 0.36 },
+  storm: { spriteName: 'deck-storm', minOpacity: 0.2, maxOpacity: 0.8 },
+} as const;
+
+type Deck = (typeof DECKS)[keyof typeof DECKS] & { opacity: number };
+
+/** The lighting that the clouds are baked in. They switch, since a moving pair cannot stay aligned. */
+function getCloudLighting({ level }: SunState): string {
+  if (level >= 2.5) return 'day';
+  if (level >= 1.5) return 'warm';
+  if (level >= 0.1) return 'golden';
+  return level > -0.6 ? 'dusk' : 'night';
+}
+
+function buildCumulusLayers(cumulus: Cumulus, index: number, context: RealisticContext): Layer[] {
+  const { composition, crop, sun, weather } = context;
+  if (weather.cloudCover < cumulus.minCover) return [];
+  const source = getSpriteSource(`cumulus-${cumulus.shape}-${getCloudLighting(sun)}`);
+  const width = composition.type === 'header' ? Math.round(0.75 * cumulus.width) : cumulus.width;
+  const height = Math.round((width * source.pixelSize[1]) / source.pixelSize[0]);
+  const layer = { id: `cumulus-${index}`, source, opacity: 1 };
+
+  if (composition.type === 'header') {
+    if (cumulus.y.header === null) return [];
+    const { isRtl } = composition;
+    const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
+    const tracks = getHeaderTracks({ ...cumulus, phase: 0.28 }, isRtl, weather.windSpeedKmh);
+    return [{ ...layer, rect: [x, crop[1] + cumulus.y.header, width, height], tracks }];
+  }
+
+  const y = composition.captionPosition === 'top' ? cumulus.y.aroundCaption : cumulus.y.open;
+  const distance = SCENE_WIDTH + width;
+  const durationMs = getDriftDurationMs(distance, cumulus.speed, weather.windSpeedKmh);
+  const drift = createLinearTrack('translateX', {
+    from: 0,
+    to: distance,
+    durationMs,
+    phase: cumulus.phase,
+  });
+  return [{ ...layer, rect: [-width, y, width, height], tracks: [drift] }];
+}
+
+/** Cirrus low in the sky, and high in it where no text needs the room. A low sun makes it stand out. */
+function buildCirrusLayers({ sun, weather, scenery, composition }: RealisticContext): Layer[] {
+  const lighting = getCloudLighting(sun);
+  const opacity = lighting === 'golden' || lighting === 'dusk' ? 0.9 : 0.4;
+  const band = { spriteName: `cirrus-${lighting}`, opacity };
+  const isHeader = composition.type === 'header';
+  const lowY = isHeader ? scenery.skylineY - 50 : 820;
+  const low = {
+    ...band,
+    id: 'cirrus-low',
+    y: lowY,
+    tile: [1700, 520],
+    speed: 0.15,
+    phase: 0.1,
+  } as const;
+  if (isHeader) return [buildBandLayer(low, weather.windSpeedKmh)];
+  const highY = composition.captionPosition === 'top' ? -270 : 160;
+  const high = {
+    ...band,
+    id: 'cirrus-high',
+    y: highY,
+    tile: [2300, 820],
+    speed: 0.3,
+    phase: 0.6,
+  } as const;
+  return [low, high].map((cirrus) => buildBandLayer(cirrus, weather.windSpeedKmh));
+}
+
+function buildBankLayers({ sun, weather, scenery }: RealisticContext): Layer[] {
+  if (weather.cloudCover < 0.5) return [];
+  const spriteName = `bank-${getCloudLighting(sun)}`;
+  const y = scenery.skylineY - 10;
+  const band = {
+    id: 'bank',
+    spriteName,
+    y,
+    tile: [1680, 420],
+    opacity: 1,
+    speed: 0.22,
+    phase: 0,
+  } as const;
+  return [buildBandLayer(band, weather.windSpeedKmh)];
+}
+
+/** The separate clouds of a sky that is not overcast. They stay clear of the composition's text. */
+export function buildCloudLayers(context: RealisticContext): Layer[] {
+  const { cloudCover, overcast } = context.weather;
+  if (overcast > 0 || cloudCover === 0) return [];
+  return [
+    ...buildCirrusLayers(context),
+    ...buildBankLayers(context),
+    ...CUMULI.flatMap((cumulus, index) => buildCumulusLayers(cumulus, index, context)),
+  ];
+}
+
+export function getDeck({ overcast, fog, rain, snow, hasThunder }: SceneWeather): Deck {
+  if (hasThunder) return { ...DECKS.storm, opacity: 1 };
+  if (rain > DRIZZLE_STRENGTH) return { ...DECKS.storm, opacity: 0.3 + 0.4 * rain };
+  if (snow > 0) return { ...DECKS.overcast, opacity: 0.7 };
+  return { ...DECKS.overcast, opacity: fog > 0 ? 0.15 : overcast };
+}
+
+/** The underside of closed cloud, from the top of the crop to the horizon. */
+export function buildDeckLayers({ weather, scenery, crop }: RealisticContext): Layer[] {
+  const { spriteName, opacity } = getDeck(weather);
+  if (opacity === 0) return [];
+  const tile = [2200, scenery.horizonY - crop[1]] as const;
+  const band = { id: 'deck', spriteName, y: crop[1], tile, opacity, speed: 0.6, phase: 0.2 };
+  return [buildBandLayer(band, weather.windSpeedKmh)];
+}

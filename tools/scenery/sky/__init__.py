@@ -1,0 +1,1 @@
+"""Renders the clouds, moon, stars and precipitation that all Realistic scenes share."""
