@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
+import { DAY_MS, HOUR_MS } from '@/constants/durations';
 import type { Formatter } from '@/lib/formatter';
 import { getLocalDate } from '@/lib/local-time';
 import type { Forecast } from '@/services/forecast/forecast';
+import { getUtcOffsets } from '@/services/forecast/utc-offsets';
 import type { Coordinates } from '@/services/places/place';
 
 import { buildSceneFrame } from './build-scene-frame';
@@ -41,9 +42,7 @@ function buildLapseFrame(scene: Scene, startsAt: number): SceneFrame {
 /** Frames from `now` to the end of the forecast, then one weather-free day that repeats. */
 export function buildWallpaperTimeline(input: WallpaperTimelineInput): WallpaperTimeline {
   const { place, forecast, now, captionPosition, formatter, lapsesAt } = input;
-  const utcOffsets = forecast?.utcOffsets ?? [
-    { startsAt: 0, offsetSeconds: (-new Date(now).getTimezoneOffset() * MINUTE_MS) / 1000 },
-  ];
+  const utcOffsets = getUtcOffsets(forecast, now);
   const lastRow = forecast?.hourly.at(-1);
   const loopStartsAt = Math.max(now, lastRow ? lastRow.time + HOUR_MS : now);
 

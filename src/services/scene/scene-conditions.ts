@@ -1,9 +1,10 @@
 import type { Outfit } from '@/constants/outfits';
-import { getLocalDate } from '@/lib/local-time';
+import { getLocalDate, getUtcOffsetMs } from '@/lib/local-time';
 import { getOutfitAdvice, type OutfitAdvice } from '@/services/advice/outfit';
 import { getUmbrellaAdvice, type UmbrellaAdvice } from '@/services/advice/umbrella';
 import type { Forecast } from '@/services/forecast/forecast';
 import { getDailyRow } from '@/services/forecast/forecast-rows';
+import { getUtcOffsets } from '@/services/forecast/utc-offsets';
 import type { Coordinates } from '@/services/places/place';
 
 import { getSceneWeather, NO_WEATHER, type SceneWeather } from './scene-weather';
@@ -58,7 +59,7 @@ export function getSunState({ place, forecast, now }: SceneMoment): SunState {
     return getSunStateFromTimes({ sunrise: day.sunrise, sunset: day.sunset }, now);
   }
   if (place) return getSunStateFromAltitude(place, now);
-  return getSunStateFromClock(-60 * new Date(now).getTimezoneOffset(), now);
+  return getSunStateFromClock(getUtcOffsetMs(now, getUtcOffsets(forecast, now)), now);
 }
 
 export function getSceneConditions(

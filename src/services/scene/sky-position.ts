@@ -78,8 +78,8 @@ export function getSunStateFromAltitude(coordinates: Coordinates, now: number): 
 }
 
 /** For an unknown place: a day from 06:30 to 19:00 on the clock with that offset. */
-export function getSunStateFromClock(utcOffsetSeconds: number, now: number): SunState {
-  const midnight = -utcOffsetSeconds * 1000;
+export function getSunStateFromClock(utcOffsetMs: number, now: number): SunState {
+  const midnight = -utcOffsetMs;
   return getSunStateFromTimes(
     { sunrise: midnight + 6.5 * HOUR_MS, sunset: midnight + 19 * HOUR_MS },
     now,

@@ -1,6 +1,6 @@
-import { type Layer, SCENE_WIDTH, type Track } from '../scene-format';
-import { quantize } from '../scene-math';
+import { type Layer, SCENE_WIDTH } from '../scene-format';
 import { createLinearTrack } from '../tracks';
+import { getDriftDurationMs, getHeaderTracks, HEADER_CLOUD_START_X } from '../weather-motion';
 import { art } from './generated/common';
 import type { StoryContext } from './story-context';
 import type { Artwork } from './story-scene';
@@ -35,32 +35,6 @@ const DECKS = [
   { art: art.deckMiddle, y: { full: 360, header: 170 }, speed: 0.7, phase: 0.55 },
   { art: art.deckFar, y: { full: 820, header: 520 }, speed: 0.4, phase: 0.1 },
 ];
-
-/** Where a cloud's leading edge may come to in the header without touching the text. */
-const HEADER_CLOUD_START_X = 860;
-
-/** The time to drift `distance` units. Clouds keep moving slowly in still air. */
-function getDriftDurationMs(distance: number, speed: number, windSpeedKmh: number): number {
-  const unitsPerSecond = speed * (5 + 0.8 * windSpeedKmh);
-  return (1000 * distance) / unitsPerSecond;
-}
-
-/** In the header a cloud forms beside the text and drifts away from it. */
-function getHeaderTracks(cloud: Cloud, isRtl: boolean, windSpeedKmh: number): Track[] {
-  const distance = SCENE_WIDTH - HEADER_CLOUD_START_X;
-  const drift = createLinearTrack('translateX', {
-    from: 0,
-    to: isRtl ? -distance : distance,
-    durationMs: getDriftDurationMs(distance, cloud.speed, windSpeedKmh),
-    phase: quantize(0.12 + (cloud.phase - 0.3) * 0.8, 100),
-  });
-  const keyframes = [
-    [0, 0],
-    [0.1, 1],
-    [1, 1],
-  ] as const;
-  return [drift, { ...drift, property: 'opacity', keyframes }];
-}
 
 function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): Layer[] {
   const { composition, crop, weather } = context;

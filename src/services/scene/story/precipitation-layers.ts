@@ -1,10 +1,11 @@
 import { createCache } from '../cache';
 import { createRandom } from '../random';
 import type { SceneComposition } from '../scene';
-import type { Layer, Rect, Size, SvgSource, Track } from '../scene-format';
+import type { Layer, Size, SvgSource } from '../scene-format';
 import { quantize } from '../scene-math';
 import { DRIZZLE_STRENGTH } from '../scene-weather';
-import { createLinearTrack, createOscillatingTrack } from '../tracks';
+import { createOscillatingTrack } from '../tracks';
+import { createScrollTrack, getScrollRect, getSlant } from '../weather-motion';
 import type { StoryContext } from './story-context';
 import { createSvgSource } from './svg-source';
 
@@ -51,26 +52,6 @@ function drawStrokes(
 
 function drawPath(path: string, strokeWidth: number, slot: string): string {
   return `<path d='${path}' stroke='var(--${slot})' stroke-width='${strokeWidth.toFixed(1)}' stroke-linecap='round'/>`;
-}
-
-/** Horizontal movement per unit of fall. */
-function getSlant(windSpeedKmh: number): number {
-  if (windSpeedKmh >= 40) return 0.45;
-  return windSpeedKmh >= 20 ? 0.24 : 0.08;
-}
-
-/** Scrolls by one tile per loop, at `speed` units a second. */
-function createScrollTrack(property: Track['property'], tileLength: number, speed: number): Track {
-  return createLinearTrack(property, {
-    from: 0,
-    to: tileLength,
-    durationMs: (1000 * tileLength) / speed,
-  });
-}
-
-/** `crop`, extended by one tile toward where the particles come from. */
-function getScrollRect([x, y, width, height]: Rect, tile: Size): Rect {
-  return [x - tile[0], y - tile[1], width + tile[0], height + tile[1]];
 }
 
 /** Fainter in the header, where drops and flakes pass behind small white text. */
