@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { useIsRightToLeft } from '@/hooks/use-formatter';
 
-/** react-native-web resolves logical styles by the `dir` prop, which a phone ignores. */
+/** react-native-web resolves logical styles by the `dir` prop. */
 export function BrowserDirection({ children }: { children: ReactNode }): ReactElement {
-  const webProps = { dir: useIsRightToLeft() ? 'rtl' : 'ltr' };
   return (
-    <View style={{ flex: 1 }} {...webProps}>
+    <View dir={useIsRightToLeft() ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
       {children}
     </View>
   );

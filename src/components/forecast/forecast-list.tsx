@@ -4,6 +4,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProviderCredit } from '@/components/layout/provider-credit';
+import { ScenePicture } from '@/components/layout/scene-picture';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -50,6 +51,7 @@ export function ForecastList({
     return (
       <EmptyState
         icon={ClockAlert}
+        picture={<ScenePicture />}
         title={t('forecast.expired.title')}
         description={t('forecast.expired.description')}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScenePicture } from '@/components/layout/scene-picture';
 import { Screen } from '@/components/layout/screen';
 import { ListGroup } from '@/components/ui/list-group';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -48,7 +49,11 @@ export function ForecastScreen({ place }: { place: Place }): ReactElement {
   if (!forecast) {
     return (
       <Screen title={title} subtitle={placeName}>
-        {failure ? <ForecastUnavailable state={state} /> : <ForecastSkeleton />}
+        {failure ? (
+          <ForecastUnavailable state={state} picture={<ScenePicture />} />
+        ) : (
+          <ForecastSkeleton />
+        )}
       </Screen>
     );
   }

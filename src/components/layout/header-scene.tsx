@@ -11,7 +11,7 @@ import type { Scene } from '@/services/scene/scene';
 import { useNow } from '@/stores/device-store';
 
 /** The scene continues behind the rounded corners of the panel below it. */
-const PANEL_OVERLAP = 20;
+const PANEL_OVERLAP = 12;
 
 interface HeaderSceneProps {
   scene: Scene;

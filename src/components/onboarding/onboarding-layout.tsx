@@ -35,14 +35,11 @@ export function OnboardingLayout(props: OnboardingLayoutProps): ReactElement {
           <SceneText role="heading" variant="title" className="text-[40px] leading-[48px]">
             Skysill
           </SceneText>
-          <SceneText
-            variant="heading"
-            className="max-w-[60%] text-[18px] leading-[24px] font-medium"
-          >
+          <SceneText variant="heading" className="max-w-42 text-[18px] leading-[24px] font-medium">
             {t('onboarding.tagline')}
           </SceneText>
         </View>
-        <View className="grow gap-3 rounded-t-3xl bg-background px-4 pt-3 pb-2">
+        <View className="grow gap-3 rounded-t-2xl bg-background px-4 pt-3 pb-2">
           <View className="min-h-11 flex-row items-center">
             {onBack && (
               <IconButton

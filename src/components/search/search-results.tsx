@@ -8,6 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScenePicture } from '@/components/layout/scene-picture';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
@@ -86,6 +87,7 @@ export function SearchResults({ state, onSelect, onRetry }: SearchResultsProps):
     <EmptyState
       testID={`search-${messageKey}`}
       icon={STATE_ICONS[state.status]}
+      picture={<ScenePicture />}
       title={t(`search.${messageKey}.title`)}
       description={t(`search.${messageKey}.description`, { limit: MAX_QUERY_LENGTH })}
       action={isRetryable ? { label: t('common.tryAgain'), onPress: onRetry } : undefined}

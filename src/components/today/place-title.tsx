@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -41,27 +41,25 @@ function PageIndicator({ place }: { place: Place }): ReactElement | null {
 export function PlaceTitle({ place }: { place: Place }): ReactElement {
   const { t } = useFormatter();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1 flex-row items-center gap-1.5">
-        {isCurrentLocation(place) && <Icon icon={Navigation} size={16} color="white" />}
-        <SceneText
-          role="heading"
-          variant="headline"
-          numberOfLines={1}
-          testID="place-name"
-          className="shrink font-semibold"
-        >
-          {getPlaceName(place, t)}
-        </SceneText>
-        <PageIndicator place={place} />
-      </View>
+    <View className="flex-row items-center gap-1.5">
+      {isCurrentLocation(place) && <Icon icon={Navigation} size={16} color="white" />}
+      <SceneText
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        testID="place-name"
+        className="shrink font-semibold"
+      >
+        {getPlaceName(place, t)}
+      </SceneText>
+      <PageIndicator place={place} />
       <IconButton
-        icon={Plus}
+        icon={CirclePlus}
         color="white"
         label={t('places.add')}
         onPress={() => router.push('/search')}
         testID="today-add-place"
-        className="-me-2 bg-black/30"
+        className="-ms-2"
       />
     </View>
   );

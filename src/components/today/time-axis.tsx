@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 
-const MAX_SEGMENT_COUNT = 4;
-/** A label nearer to the end than this fraction of the axis would collide with the last label. */
-const MIN_END_DISTANCE = 0.22;
+const TARGET_SEGMENT_COUNT = 4.2;
+/** A label nearer to an end than this fraction of the axis would collide with the label there. */
+const MIN_END_DISTANCE = 0.21;
 
 function AxisLabel({ label }: { label: string }): ReactElement {
   return (
@@ -27,11 +27,12 @@ interface TimeAxisProps {
 /** Labels a row of equal bars. Each label is centred on the edge at which its time begins. */
 export function TimeAxis({ times, endsAt, formatLabel }: TimeAxisProps): ReactElement {
   const { t } = useFormatter();
-  const step = Math.ceil(times.length / MAX_SEGMENT_COUNT);
+  const step = Math.max(1, Math.round(times.length / TARGET_SEGMENT_COUNT));
   const ticks = times
     .map((time, index) => ({ time, index, fraction: index / times.length }))
     .filter(
-      ({ index, fraction }) => index > 0 && index % step === 0 && fraction <= 1 - MIN_END_DISTANCE,
+      ({ index, fraction }) =>
+        index % step === 0 && Math.min(fraction, 1 - fraction) >= MIN_END_DISTANCE,
     );
 
   return (

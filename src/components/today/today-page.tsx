@@ -33,7 +33,7 @@ export function TodayPage({
         <PlaceTitle place={place} />
         {forecast && <CurrentConditions forecast={forecast} />}
       </View>
-      <View className="grow gap-2.5 rounded-t-3xl bg-background px-3 pt-3 pb-1">
+      <View className="grow gap-2.5 rounded-t-2xl bg-background px-3 pt-3 pb-1">
         {forecast && <TodayCards forecast={forecast} state={state} />}
         {!forecast && (failure ? <ForecastUnavailable state={state} /> : <TodaySkeleton />)}
       </View>

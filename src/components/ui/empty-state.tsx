@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './button';
@@ -8,6 +8,8 @@ import { Text } from './text';
 
 interface EmptyStateProps {
   icon: LucideIcon;
+  /** Drawn above the icon, which overlaps its lower edge. */
+  picture?: ReactNode;
   title: string;
   description: string;
   action?: { label: string; onPress: () => void; isBusy?: boolean };
@@ -16,11 +18,12 @@ interface EmptyStateProps {
 
 /** Stands in for content that is missing: what happened, and what to do next. */
 export function EmptyState(props: EmptyStateProps): ReactElement {
-  const { icon, title, description, action, testID } = props;
+  const { icon, picture, title, description, action, testID } = props;
   return (
     <View testID={testID} aria-live="polite" className="items-center gap-2 px-6 py-8">
-      <View className="mb-2 size-16 items-center justify-center rounded-full bg-primary-muted">
-        <Icon icon={icon} size={28} color="primary" />
+      {picture !== undefined && <View className="-mb-8">{picture}</View>}
+      <View className="size-16 items-center justify-center rounded-full border-4 border-background bg-primary-muted">
+        <Icon icon={icon} size={26} color="primary" />
       </View>
       <Text role="heading" variant="heading" className="text-center text-[18px] leading-[24px]">
         {title}
