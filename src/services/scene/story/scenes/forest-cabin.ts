@@ -5,8 +5,8 @@ import { art } from '../generated/forest-cabin';
 import type { ArtPlane } from '../story-scene';
 
 const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
-const SMOKE_PERIOD_MS = 9000;
-const CASCADE_PERIOD_MS = 1500;
+const SMOKE_PERIOD_MS = 16_000;
+const CASCADE_PERIOD_MS = 2200;
 
 /** Transparent at both ends of the period, which hides the restart of a linear track. */
 function createFadeTrack(durationMs: number, phase: number): Track {
@@ -54,7 +54,7 @@ function createCascadePlane(phase: number, index: number): ArtPlane {
     id: `cascade-${index}`,
     art: art.cascade,
     tracks: [
-      createLinearTrack('translateY', { from: 0, to: 80, durationMs: CASCADE_PERIOD_MS, phase }),
+      createLinearTrack('translateY', { from: 0, to: 30, durationMs: CASCADE_PERIOD_MS, phase }),
       createFadeTrack(CASCADE_PERIOD_MS, phase),
     ],
   };
@@ -77,7 +77,11 @@ export const forestCabin = createStoryScene({
     fir: { color: '#27806c', depth: 0.32, snow: 0.15 },
     larch: { color: '#f5b032', depth: 0.3, snow: 0.5 },
     moss: { color: '#a3b446', depth: 0.1, snow: 0.95 },
-    earth: { color: '#dcae76', depth: 0.06, snow: 0.75 },
+    knoll: { color: '#84a440', depth: 0.05, snow: 0.9 },
+    thicket: { color: '#2a7a58', depth: 0.02, snow: 0.92 },
+    lamp: { color: '#ffe9a8', depth: 0, type: 'glow' },
+    earth: { color: '#dcae76', depth: 0.06, snow: 0.85 },
+    clay: { color: '#b9824f', depth: 0.02, snow: 0.75 },
     stone: { color: '#a5a2b0', depth: 0.1 },
     log: { color: '#b56f3e', depth: 0.1 },
     plank: { color: '#e8bb80', depth: 0.1, snow: 0.4 },
@@ -88,7 +92,7 @@ export const forestCabin = createStoryScene({
     deer: { color: '#c9803f', depth: 0.1 },
     maple: { color: '#ec7430', depth: 0.08, snow: 0.75 },
     aspen: { color: '#fbc234', depth: 0.04, snow: 0.85 },
-    pine: { color: '#22755c', depth: 0.02, snow: 0.15 },
+    pine: { color: '#22755c', depth: 0.02, snow: 0.3 },
     bracken: { color: '#d98e34', depth: 0, snow: 0.8 },
   },
   planes: [
@@ -110,6 +114,7 @@ export const forestCabin = createStoryScene({
     {
       ...LAMPLIGHT,
       id: 'firelight',
+      visibleWhen: 'mildNight',
       art: art.halo,
       rect: [820, 1700, 520, 340],
       tracks: [createOscillatingTrack('opacity', { from: 1, to: 0.75, durationMs: 1700 })],
@@ -118,20 +123,21 @@ export const forestCabin = createStoryScene({
       type: 'art',
       id: 'flame',
       art: art.flame,
+      visibleWhen: 'dry',
       pivot: [1082, 1878],
       tracks: [
-        createOscillatingTrack('rotate', { from: -5, to: 5, durationMs: 1100, phase: 0.25 }),
+        createOscillatingTrack('rotate', { from: -2.5, to: 2.5, durationMs: 2000, phase: 0.25 }),
       ],
     },
-    { type: 'character', position: 'raised', feet: [680, 1748], height: 180 },
-    { type: 'art', id: 'aspens', art: art.aspens, pivot: [80, 2160], swayDegrees: 1.4 },
-    { type: 'art', id: 'spruce', art: art.spruce, pivot: [1350, 2090], swayDegrees: 1.2 },
+    { type: 'character', position: 'raised', feet: [660, 1748], height: 180 },
+    { type: 'art', id: 'aspens', art: art.aspens, pivot: [104, 2160], swayDegrees: 1.4 },
+    { type: 'art', id: 'spruce', art: art.spruce, pivot: [1310, 2100], swayDegrees: 1.2 },
     { type: 'character', position: 'main', feet: [760, 2110], height: 230 },
     {
       type: 'art',
       id: 'fireflies',
       art: art.fireflies,
-      visibleWhen: 'dark',
+      visibleWhen: 'mildNight',
       resolution: 0.5,
       tracks: [
         createOscillatingTrack('opacity', { from: 1, to: 0.2, durationMs: 5300 }),

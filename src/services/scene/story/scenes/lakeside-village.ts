@@ -3,6 +3,7 @@ import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/lakeside-village';
 
 const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
+const FLOWERS = { type: 'art', art: art.flowers, swayDegrees: 2.5 } as const;
 
 export const lakesideVillage = createStoryScene({
   id: 'lakeside-village',
@@ -33,7 +34,9 @@ export const lakesideVillage = createStoryScene({
     window: { color: '#3f5a8c', depth: 0.15, type: 'window' },
     lamp: { color: '#ffdc86', depth: 0, type: 'glow' },
     grass: { color: '#7cc24e', depth: 0.06, snow: 0.95 },
-    sand: { color: '#f0d49c', depth: 0.06, snow: 0.7 },
+    sand: { color: '#f0d49c', depth: 0.06, snow: 0.85 },
+    clay: { color: '#d9a96c', depth: 0.02, snow: 0.8 },
+    verge: { color: '#3f9450', depth: 0.02, snow: 0.92 },
     stone: { color: '#aaa9b8', depth: 0.06 },
     wood: { color: '#b57c4c', depth: 0.05 },
     birch: { color: '#f6f0e2', depth: 0.03 },
@@ -48,17 +51,6 @@ export const lakesideVillage = createStoryScene({
   planes: [
     { type: 'art', id: 'mountains', art: art.mountains },
     { type: 'fog', y: 1450, height: 280 },
-    {
-      type: 'art',
-      id: 'birds',
-      art: art.birds,
-      rect: [850, 1130, 140, 64],
-      visibleWhen: 'fair',
-      tracks: [
-        createOscillatingTrack('translateX', { from: 0, to: 180, durationMs: 53_000 }),
-        createOscillatingTrack('translateY', { from: 0, to: 14, durationMs: 7000 }),
-      ],
-    },
     { type: 'art', id: 'village', art: art.village },
     { ...LAMPLIGHT, id: 'village-glow', art: art.villageGlow },
     {
@@ -89,13 +81,13 @@ export const lakesideVillage = createStoryScene({
     },
     { type: 'fog', y: 1740, height: 260 },
     { type: 'art', id: 'shore', art: art.shore },
-    { ...LAMPLIGHT, id: 'jetty-lamp', art: art.halo, rect: [202, 1440, 260, 260] },
-    { type: 'character', position: 'raised', feet: [440, 1744], height: 190 },
-    { type: 'art', id: 'birch', art: art.birch, pivot: [175, 2015], swayDegrees: 1.6 },
+    { ...LAMPLIGHT, id: 'jetty-lamp', art: art.halo, rect: [208, 1460, 260, 260] },
+    { type: 'character', position: 'raised', feet: [456, 1744], height: 190 },
+    { type: 'art', id: 'birch', art: art.birch, pivot: [219, 2015], swayDegrees: 1.6 },
     { ...LAMPLIGHT, id: 'path-lamp', art: art.halo, rect: [780, 1662, 360, 360] },
     { ...LAMPLIGHT, id: 'path-light', art: art.halo, rect: [560, 2020, 680, 190], opacity: 0.7 },
     { type: 'character', position: 'main', feet: [720, 2110], height: 230 },
-    { type: 'art', id: 'flowers', art: art.flowers, pivot: [200, 2440], swayDegrees: 3 },
-    { type: 'art', id: 'lupines', art: art.lupines, pivot: [1240, 2440], swayDegrees: 3 },
+    { ...FLOWERS, id: 'flowers-left', rect: [-280, 2060, 800, 380], pivot: [120, 2440] },
+    { ...FLOWERS, id: 'flowers-right', rect: [930, 2060, 800, 380], pivot: [1330, 2440] },
   ],
 });
