@@ -44,8 +44,8 @@ const liveWallpaperHost: LiveWallpaperHost = {
 
 const stillWallpaperHost: StillWallpaperHost = {
   supportsLiveWallpaper: false,
-  async shareStill(viewTag) {
-    const url = await captureRef(viewTag, { format: 'png', fileName: 'Skysill-' });
+  async shareStill(viewRef) {
+    const url = await captureRef(viewRef, { format: 'png', fileName: 'Skysill-' });
     try {
       await shareAsync(url);
     } finally {

@@ -14,6 +14,27 @@ export function describeTimeLeft(durationMs: number, t: Translate): string {
   return t('plus.timeLeft.minutes', { count: Math.ceil(durationMs / MINUTE_MS) });
 }
 
+export interface UpgradePrompt {
+  title: string;
+  body: string;
+}
+
+/** Says why the scene is Story or the wallpaper is still. Null if there is nothing to explain. */
+export function describeUpgradePrompt(
+  entitlement: Entitlement,
+  isWallpaperActive: boolean,
+  t: Translate,
+): UpgradePrompt | null {
+  if (entitlement.isUnlocked) return null;
+  const title = t(`plus.status.${entitlement.status === 'free' ? 'free' : entitlement.reason}`);
+  if (entitlement.status === 'expired' && entitlement.reason === 'unverified') {
+    return { title, body: t('plus.prompt.unverified') };
+  }
+  // The system's own picker lets a free user set the wallpaper too.
+  if (isWallpaperActive) return { title, body: t('plus.prompt.staticWallpaper') };
+  return entitlement.status === 'expired' ? { title, body: t('plus.prompt.story') } : null;
+}
+
 /** A title such as "Free preview", and the line under it. */
 export function describeEntitlement(
   entitlement: Entitlement,

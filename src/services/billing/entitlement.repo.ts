@@ -17,7 +17,7 @@ const entitlementRecordSchema = z.object({
   /** When this device last completed a subscription purchase. */
   purchasedAt: instantSchema,
   wasSubscribed: z.boolean().catch(false),
-  isUpgradePromptDismissed: z.boolean().catch(false),
+  isUpgradeToastShown: z.boolean().catch(false),
 });
 
 export type EntitlementRecord = z.infer<typeof entitlementRecordSchema>;

@@ -78,6 +78,6 @@ export async function restorePurchases(services: BillingServices): Promise<Billi
   return status.isPending ? 'pending' : 'nothingToRestore';
 }
 
-export async function dismissUpgradePrompt(): Promise<void> {
-  await entitlementRepo.update((current) => ({ ...current, isUpgradePromptDismissed: true }));
+export async function markUpgradeToastShown(): Promise<void> {
+  await entitlementRepo.update((current) => ({ ...current, isUpgradeToastShown: true }));
 }

@@ -56,7 +56,7 @@ export function applyStoreStatus(
     previewStartedAt: current.previewStartedAt ?? status.previewStartedAt,
     lastVerifiedAt: now,
     wasSubscribed: record.wasSubscribed || isSubscribed,
-    isUpgradePromptDismissed: record.isUpgradePromptDismissed && !isSubscribed,
+    isUpgradeToastShown: record.isUpgradeToastShown && !isSubscribed,
   };
 }
 

@@ -1,3 +1,5 @@
+import type { captureRef } from 'react-native-view-shot';
+
 import type { WallpaperTimeline } from '@/services/scene/scene-format';
 
 /** Android: a system service draws the published timeline with no JavaScript running. */
@@ -22,10 +24,10 @@ export interface StillWallpaperHost {
   /**
    * Captures a mounted view and opens the share sheet. Resolves when the sheet closes.
    *
-   * @param viewTag `findNodeHandle` of a view with `collapsable={false}`. The image has the view's
+   * @param viewRef The ref of a view with `collapsable={false}`. The image has the view's
    *   size, so it should be as large as the screen; it may lie off screen.
    */
-  shareStill(viewTag: number): Promise<void>;
+  shareStill(viewRef: Parameters<typeof captureRef>[0]): Promise<void>;
 }
 
 export type WallpaperHost = LiveWallpaperHost | StillWallpaperHost;

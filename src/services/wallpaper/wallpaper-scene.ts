@@ -18,6 +18,12 @@ export function listScenes(style: SceneStyle): Scene[] {
   return SCENES.filter((scene) => scene.style === style);
 }
 
+export function getChosenScene(style: SceneStyle, settings: WallpaperSettings): Scene {
+  const scenes = listScenes(style);
+  const sceneId = settings[SCENE_ID_KEYS[style]];
+  return scenes.find(({ id }) => id === sceneId) ?? scenes[0] ?? DEFAULT_SCENE;
+}
+
 /** The scene that `style` shows on a local `date`. */
 export function getStyleScene(
   style: WallpaperStyle,
@@ -27,7 +33,5 @@ export function getStyleScene(
   if (style === 'dailyMix') {
     return getDailyMixScene(date, settings.dailyMixSeedDate ?? DEFAULT_SEED_DATE);
   }
-  const scenes = listScenes(style);
-  const sceneId = settings[SCENE_ID_KEYS[style]];
-  return scenes.find(({ id }) => id === sceneId) ?? scenes[0] ?? DEFAULT_SCENE;
+  return getChosenScene(style, settings);
 }

@@ -18,6 +18,7 @@ export const plus = {
     minutes_one: '{{count}} minute left',
     minutes_other: '{{count}} minutes left',
   },
+  previewStatus: 'Free preview: {{timeLeft}}',
   manage: 'Manage subscription',
   restore: 'Restore purchases',
   restored: 'Plus is restored.',
@@ -35,7 +36,7 @@ export const plus = {
   subscribeFor: 'Subscribe for {{price}} a month',
   startPreview: 'Start 3-day free preview',
   previewTerms: 'The preview ends by itself and never charges you.',
-  renewalTerms: 'The subscription renews monthly until you cancel it in your app store.',
+  renewalTerms: 'Renews monthly until you cancel in your app store.',
   success: {
     plus: { title: 'Welcome to Plus', body: 'Every scene is yours. Thank you for your support.' },
     preview: {
@@ -72,12 +73,13 @@ export const plus = {
   },
   prompt: {
     story: 'You are back on Story scenes.',
-    staticWallpaper: 'Your wallpaper is now a still picture.',
+    staticWallpaper: 'Your wallpaper is a still picture without Plus.',
     unverified: 'Go online so the store can confirm it.',
     action: 'See Plus',
   },
   terms: {
     title: 'Terms of use',
+    link: 'Terms',
     use: {
       title: 'Using Skysill',
       body: 'Skysill is for everyday planning and is not an emergency warning service. Forecasts can be wrong. The scenes are for your personal use on your own devices.',

@@ -1,1 +1,24 @@
-export const wallpaper = {};
+export const wallpaper = {
+  previewLabel: 'Wallpaper preview. {{text}}',
+  previewHint: 'Opens full screen',
+  fullScreen: 'Full screen',
+  timeLabel: 'Time in the next 24 hours',
+  style: 'Style',
+  styles: { story: 'Story', realistic: 'Realistic', dailyMix: 'Daily Mix' },
+  lockedLabel: '{{label}}, needs Plus',
+  scene: 'Scene',
+  dailyMixNote: 'Changes at midnight',
+  dayLabel: '{{date}}: {{scene}}',
+  textPosition: 'Text position',
+  positions: { top: 'Top', center: 'Centre', bottom: 'Bottom' },
+  place: 'Wallpaper place',
+  placeLabel: 'Wallpaper place: {{place}}',
+  noForecast: 'The preview shows the time of day, without weather.',
+  set: 'Set as live wallpaper',
+  setFailed: 'The wallpaper could not be set. This phone may not support live wallpapers.',
+  active: { title: 'Skysill is your wallpaper', body: 'Changes here apply straight away.' },
+  save: 'Save as a picture',
+  saveFailed: 'The picture could not be saved. Try again.',
+  stillNote:
+    'iPhone apps cannot set a moving wallpaper. Save this view as a picture, without its text, then choose it in Settings under Wallpaper.',
+};

@@ -1,0 +1,77 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LightStatusBar } from '@/components/layout/light-status-bar';
+import { goBack } from '@/components/layout/navigation';
+import { IconButton } from '@/components/ui/icon-button';
+import { ScenePicker } from '@/components/wallpaper/scene-picker';
+import { useFormatter } from '@/hooks/use-formatter';
+import { getChosenScene } from '@/services/wallpaper/wallpaper-scene';
+import { useEntitlement } from '@/stores/entitlement-store';
+import { changeWallpaperSettings, useWallpaperStore } from '@/stores/wallpaper-store';
+
+import { PaywallScene, PaywallTitle } from './paywall-hero';
+import { PaywallOffer } from './paywall-offer';
+import { PaywallSuccess } from './paywall-success';
+import { PlusBenefits } from './plus-benefits';
+
+const SCENE_HEIGHT_FRACTION = 0.42;
+/** The scene continues behind the rounded corners of the panel. */
+const PANEL_OVERLAP = 24;
+
+export function PaywallScreen(): ReactElement {
+  const { t } = useFormatter();
+  const insets = useSafeAreaInsets();
+  const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
+  const scene = useWallpaperStore((settings) => getChosenScene('realistic', settings));
+  const { status } = useEntitlement();
+  // A user who comes here during the preview sees the offer.
+  const [isJustUnlocked, setIsJustUnlocked] = useState(false);
+
+  return (
+    <View testID="paywall" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <LightStatusBar />
+      <View
+        aria-hidden
+        className="absolute inset-x-0 top-0"
+        style={{ height: sceneHeight + PANEL_OVERLAP }}
+      >
+        <PaywallScene scene={scene} />
+      </View>
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View style={{ minHeight: sceneHeight - insets.top }}>
+          <PaywallTitle />
+        </View>
+        <View
+          className="grow justify-between gap-3 rounded-t-3xl bg-background px-3 pt-3"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="gap-3">
+            <ScenePicker
+              selectedScene={scene}
+              onSelect={({ id }) => changeWallpaperSettings({ realisticSceneId: id })}
+            />
+            <PlusBenefits />
+          </View>
+          {status === 'plus' || (status === 'preview' && isJustUnlocked) ? (
+            <PaywallSuccess status={status} />
+          ) : (
+            <PaywallOffer onUnlock={() => setIsJustUnlocked(true)} />
+          )}
+        </View>
+      </ScrollView>
+      <View className="absolute end-3" style={{ top: insets.top + 4 }}>
+        <IconButton
+          icon={X}
+          color="white"
+          label={t('common.close')}
+          onPress={goBack}
+          testID="paywall-close"
+          className="bg-black/40"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { describeUpgradePrompt, type UpgradePrompt } from '@/services/billing/entitlement-text';
+import { markUpgradeToastShown } from '@/services/billing/entitlement.service';
+import { useEntitlement, useEntitlementStore } from '@/stores/entitlement-store';
+import { reportSaveFailure, showToast } from '@/stores/toast-store';
+import { useIsWallpaperActive } from '@/stores/wallpaper-store';
+
+import { useFormatter } from './use-formatter';
+
+export function useUpgradePrompt(): UpgradePrompt | null {
+  const { t } = useFormatter();
+  return describeUpgradePrompt(useEntitlement(), useIsWallpaperActive(), t);
+}
+
+/** Says once, on the calling screen, that Plus has ended. */
+export function useUpgradeToast(): void {
+  const { t } = useFormatter();
+  const entitlement = useEntitlement();
+  const isFocused = useIsFocused();
+  const isShown = useEntitlementStore((record) => record.isUpgradeToastShown);
+  // An unverified subscription is usually confirmed a moment after launch.
+  const endReason =
+    entitlement.status === 'expired' && entitlement.reason !== 'unverified'
+      ? entitlement.reason
+      : null;
+
+  useEffect(() => {
+    if (endReason === null || isShown || !isFocused) return;
+    showToast({
+      message: t(`plus.status.${endReason}`),
+      action: { label: t('plus.prompt.action'), onPress: () => router.push('/paywall') },
+    });
+    markUpgradeToastShown().catch(reportSaveFailure);
+  }, [endReason, isShown, isFocused, t]);
+}
