@@ -24,6 +24,12 @@ export default defineConfig({
     // Software rendering of the animated scene would otherwise take most of the processor.
     { name: 'flows', testDir: 'e2e/flows', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    {
+      name: 'bench',
+      testDir: 'bench/app',
+      timeout: 600_000,
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: USES_DEV_STACK
     ? undefined

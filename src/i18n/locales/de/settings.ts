@@ -43,7 +43,7 @@ export const settings: Translation<'settings'> = {
     },
     requests: {
       title: 'Was gesendet wird',
-      body: 'Für eine Prognose sendet die App eine auf etwa 1 km gerundete Position an den Skysill-Server, für eine Suche den Text und deine Sprache. Der Server gibt beides ohne deine Internetadresse an Open-Meteo weiter und speichert die Antworten kurzzeitig, ohne Bezug zu dir. Deine Internetadresse nutzt er nur, um Missbrauch zu begrenzen. Open-Meteo bewahrt seine Protokolle 90 Tage auf.',
+      body: 'Für eine Prognose sendet die App eine auf etwa 1 km gerundete Position an den Skysill-Server, für eine Suche den Text und deine Sprache. Der Server gibt beides ohne deine Internetadresse an Open-Meteo weiter und speichert die Antworten bis zu 7 Tage, ohne Bezug zu dir. Deine Internetadresse protokolliert er ohne Position und Text und nutzt sie, um Missbrauch zu begrenzen. Open-Meteo bewahrt seine Protokolle 90 Tage auf.',
     },
     location: {
       title: 'Standort',

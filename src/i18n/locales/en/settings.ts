@@ -41,7 +41,7 @@ export const settings = {
     },
     requests: {
       title: 'What is sent',
-      body: 'For a forecast, the app sends a position rounded to about 1 km to the Skysill server. For a search, it sends the text and your language. The server passes these to Open-Meteo without your internet address and keeps the answers for a short time, not linked to you. It uses your internet address only to limit abuse. Open-Meteo keeps its request logs for 90 days.',
+      body: 'For a forecast, the app sends a position rounded to about 1 km to the Skysill server. For a search, it sends the text and your language. The server passes these to Open-Meteo without your internet address and keeps the answers for up to 7 days, not linked to you. It logs your internet address, without the position or text, and uses it to limit abuse. Open-Meteo keeps its request logs for 90 days.',
     },
     location: {
       title: 'Location',
