@@ -7,7 +7,7 @@ export const cityRooftops = createStoryScene({
   horizonY: 1440,
   sunrise: [300, 1300],
   sunset: [1170, 1280],
-  headerTop: 360,
+  headerTop: 330,
   materials: {
     hill: { color: '#7fa6b8', depth: 1, snow: 0.7 },
     distant: { color: '#a9b0d6', depth: 0.85, snow: 0.3 },
@@ -58,7 +58,7 @@ export const cityRooftops = createStoryScene({
       ],
     },
     { type: 'art', id: 'riverside', art: art.riverside },
-    { type: 'character', position: 'raised', feet: [910, 1738], height: 175 },
+    { type: 'character', position: 'raised', feet: [910, 1738], height: 190 },
     { type: 'fog', y: 1860, height: 260 },
     { type: 'art', id: 'terrace', art: art.terrace },
     { type: 'art', id: 'lemon-tree', art: art.lemonTree, pivot: [1150, 2076], swayDegrees: 4 },
