@@ -32,7 +32,7 @@ function createSmokePlane(phase: number, index: number): ArtPlane {
     rect: [990, 1310, 90, 90],
     resolution: 0.5,
     tracks: [
-      createLinearTrack('translateY', { from: 0, to: -210, ...timing }),
+      createLinearTrack('translateY', { from: 0, to: -180, ...timing }),
       {
         property: 'translateX',
         ...timing,
@@ -68,6 +68,7 @@ export const forestCabin = createStoryScene({
   headerTop: 340,
   materials: {
     range: { color: '#8c9bd0', depth: 0.95, snow: 0.7 },
+    summit: { color: '#ffffff', depth: 0.7 },
     ridge: { color: '#4f949c', depth: 0.85, snow: 0.4 },
     woods: { color: '#3a8a80', depth: 0.6, snow: 0.4 },
     granite: { color: '#b3a5ab', depth: 0.45, snow: 0.15 },
@@ -89,6 +90,7 @@ export const forestCabin = createStoryScene({
     door: { color: '#de4a38', depth: 0.06 },
     cream: { color: '#fbf2de', depth: 0.06 },
     window: { color: '#4d7396', depth: 0.1, type: 'window' },
+    pumpkin: { color: '#f5821f', depth: 0.1 },
     deer: { color: '#c9803f', depth: 0.1 },
     maple: { color: '#ec7430', depth: 0.08, snow: 0.75 },
     aspen: { color: '#fbc234', depth: 0.04, snow: 0.85 },
@@ -129,7 +131,7 @@ export const forestCabin = createStoryScene({
         createOscillatingTrack('rotate', { from: -2.5, to: 2.5, durationMs: 2000, phase: 0.25 }),
       ],
     },
-    { type: 'character', position: 'raised', feet: [660, 1748], height: 180 },
+    { type: 'character', position: 'raised', feet: [656, 1744], height: 180 },
     { type: 'art', id: 'aspens', art: art.aspens, pivot: [104, 2160], swayDegrees: 1.4 },
     { type: 'art', id: 'spruce', art: art.spruce, pivot: [1310, 2100], swayDegrees: 1.2 },
     { type: 'character', position: 'main', feet: [760, 2110], height: 230 },

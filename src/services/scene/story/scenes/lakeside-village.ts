@@ -10,7 +10,7 @@ export const lakesideVillage = createStoryScene({
   horizonY: 1460,
   sunrise: [310, 1320],
   sunset: [1140, 1265],
-  headerTop: 340,
+  headerTop: 338,
   materials: {
     ridge: { color: '#8ea4d8', depth: 1, snow: 0.6 },
     crag: { color: '#8d93c2', depth: 0.6, snow: 0.5 },
@@ -68,7 +68,7 @@ export const lakesideVillage = createStoryScene({
       art: art.sailboat,
       pivot: [560, 1624],
       tracks: [
-        createOscillatingTrack('translateX', { from: 70, to: -60, durationMs: 90_000 }),
+        createOscillatingTrack('translateX', { from: 90, to: 10, durationMs: 90_000 }),
         createOscillatingTrack('rotate', { from: -2, to: 2, durationMs: 5200, phase: 0.25 }),
       ],
     },

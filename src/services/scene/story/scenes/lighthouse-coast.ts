@@ -102,7 +102,7 @@ export const lighthouseCoast = createStoryScene({
     { ...LAMPLIGHT, id: 'beam-east', art: art.beamEast, tracks: [createBeamTrack(0)] },
     { ...LAMPLIGHT, id: 'beam-west', art: art.beamWest, tracks: [createBeamTrack(0.5)] },
     { type: 'art', id: 'headland', art: art.headland },
-    { ...LAMPLIGHT, id: 'beacon', art: art.halo, rect: [410, 1071, 260, 260] },
+    { ...LAMPLIGHT, id: 'beacon', art: art.halo, rect: [410, 1099, 260, 260] },
     { ...LAMPLIGHT, id: 'cottage-light', art: art.halo, rect: [260, 1350, 280, 160], opacity: 0.7 },
     { type: 'art', id: 'sand', art: art.sand },
     {
@@ -116,7 +116,7 @@ export const lighthouseCoast = createStoryScene({
     { type: 'fog', y: 1680, height: 280 },
     { type: 'art', id: 'beach', art: art.beach },
     { ...LAMPLIGHT, id: 'hut-light', art: art.halo, rect: [1040, 1590, 400, 240], opacity: 0.6 },
-    { type: 'character', position: 'raised', feet: [976, 1750], height: 190 },
+    { type: 'character', position: 'raised', feet: [966, 1748], height: 190 },
     { ...LAMPLIGHT, id: 'lantern', art: art.halo, rect: [284, 1740, 320, 320] },
     { ...LAMPLIGHT, id: 'lantern-light', art: art.halo, rect: [240, 2020, 660, 180], opacity: 0.7 },
     { type: 'character', position: 'main', feet: [680, 2110], height: 230 },
