@@ -19,7 +19,7 @@ GROUPS = {
     "weather": create_weather_sprites,
 }
 # Below 100, WebP reduces the number of alpha levels, which would show as bands in a smooth glow or deck.
-ALPHA_QUALITIES = {"clouds": 75}
+ALPHA_QUALITIES = {"clouds": 72}
 
 
 def main() -> None:
@@ -29,7 +29,7 @@ def main() -> None:
     for group in parser.parse_args().groups:
         for name, sprite in GROUPS[group]().items():
             path = OUTPUT_DIRECTORY / f"{name}.webp"
-            convert_to_image(sprite).save(path, quality=86, alpha_quality=ALPHA_QUALITIES.get(group, 100), exact=True)
+            convert_to_image(sprite).save(path, quality=82, alpha_quality=ALPHA_QUALITIES.get(group, 100), exact=True)
     sizes = {path.stem: Image.open(path).size for path in sorted(OUTPUT_DIRECTORY.glob("*.webp"))}
     lines = [f'  "{name}": {json.dumps(size)}' for name, size in sizes.items()]
     (OUTPUT_DIRECTORY / "sizes.json").write_text("{\n" + ",\n".join(lines) + "\n}\n")

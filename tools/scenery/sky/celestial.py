@@ -10,7 +10,7 @@ from sky.sprites import create_flat_sprite, create_grid, create_sprite
 
 MOON_SIZE, MOON_PHASE_COUNT = 144, 24
 GLOW_SIZE = 320
-STAR_FIELD_SIZE = (1200, 1250)
+STAR_FIELD_SIZE = (1080, 1125)
 # (x, y, x radius, y radius) on the unit disc as seen from the north, with y upward.
 MARIA = [
     (-0.70, 0.22, 0.20, 0.40),  # Procellarum
@@ -44,8 +44,8 @@ def compute_rays(x: Array, y: Array, wavelength: float, seed: int) -> Array:
 
 def compute_moon_albedo(x: Array, y: Array, z: Array) -> Array:
     basins = sum(np.exp(-(((x - cx) / rx) ** 2) - ((y - cy) / ry) ** 2) for cx, cy, rx, ry in MARIA)
-    maria = smoothstep(0.22, 0.62, basins + 0.2 * compute_fractal(x, y, z, 0.2, 4, 1, 0.65))
-    albedo = 0.92 - 0.27 * maria + 0.045 * compute_fractal(x, y, z, 0.14, 4, 2, 0.8)
+    maria = smoothstep(0.02, 0.75, basins + 0.17 * compute_fractal(x, y, z, 0.2, 4, 1, 0.65))
+    albedo = 0.95 - 0.24 * maria + 0.045 * compute_fractal(x, y, z, 0.14, 4, 2, 0.8)
     for center_x, center_y, ray_length in RAY_CRATERS:
         distance = np.hypot(x - center_x, y - center_y)
         rays = np.maximum(0.4 + compute_rays(x - center_x, y - center_y, 0.3, 3), 0)
@@ -54,15 +54,15 @@ def compute_moon_albedo(x: Array, y: Array, z: Array) -> Array:
 
 
 def create_moon(phase: float) -> Array:
-    """phase is 0 at new moon and 0.5 at full. The unlit part is nearly transparent, as the sky is in front of it."""
+    """phase is 0 at new moon and 0.5 at full. The unlit part has the colour of the night sky, and hides the stars."""
     x, y, radius = (1.04 * axis for axis in create_polar_grid(MOON_SIZE))
     z = np.sqrt(np.maximum(1 - radius**2, 0))
     relief = 0.05 * compute_fractal(x, y, z, 0.1, 3, 4, 0.7)
     incidence = x * np.sin(2 * np.pi * phase) - z * np.cos(2 * np.pi * phase) + relief * z
     # Lommel-Seeliger reflectance, which keeps the full moon evenly bright up to its limb.
     reflectance = np.clip(2 * np.maximum(incidence, 0) / (np.abs(incidence) + z + 1e-4), 0, 1) ** 0.6
-    color = compute_moon_albedo(x, y, z)[..., None] * np.array([1.05, 1.04, 1.0])
-    return create_sprite(color, (0.05 + 0.95 * reflectance) * smoothstep(1.01, 0.98, radius))
+    color = compute_moon_albedo(x, y, z)[..., None] * np.array([1.03, 1.03, 1.02])
+    return create_sprite(mix_colors(parse_hex_color("#223353"), color, reflectance), smoothstep(1.01, 0.98, radius))
 
 
 def create_star_field(seed: int, star_count: int, galaxy_opacity: float) -> Array:
@@ -71,7 +71,7 @@ def create_star_field(seed: int, star_count: int, galaxy_opacity: float) -> Arra
     random = np.random.default_rng(seed)
     columns, rows = create_grid(width, height)
     offset = (columns - 0.2 * width - 0.45 * rows) / 170 + 0.3 * compute_fractal(columns, rows, 0, 240, 4, 7, 0.6)
-    dust = 1 - 0.75 * np.exp(-(((offset - 0.15) / 0.22) ** 2))
+    dust = 1 - 0.7 * np.exp(-(((offset + 0.45 * compute_fractal(columns, rows, 0, 90, 4, 9, 0.6)) / 0.3) ** 2))
     galaxy = np.exp(-(offset**2)) * dust * np.exp(0.45 * compute_fractal(columns, rows, 0, 110, 5, 8, 0.65))
     density = (1 + 2.5 * galaxy).ravel().astype(np.float64)
     stars = np.zeros(width * height, np.float32)
@@ -91,9 +91,9 @@ def create_glow(core_color: str, outer_color: str, core_radius: float, ray_stren
 def create_celestial_sprites() -> dict[str, Array]:
     return {
         **{f"moon-{index}": create_moon(index / MOON_PHASE_COUNT) for index in range(1, MOON_PHASE_COUNT)},
-        "stars-steady": create_star_field(1, 5200, 0.085),
+        "stars-steady": create_star_field(1, 4200, 0.075),
         "stars-twinkling": create_star_field(2, 700, 0),
         "moon-glow": create_glow("#c9d9f7", "#8fabdf", 0.13, 0),
-        "sun-glare": create_glow("#fffef8", "#e8f1ff", 0.2, 0.25),
+        "sun-glare": create_glow("#fffef8", "#e8f1ff", 0.2, 0.14),
         "sun-glow": create_glow("#fff3cf", "#ffb469", 0.42, 0.08),
     }

@@ -13,10 +13,11 @@ from scenery.tone import parse_hex_color
 from sky.sprites import compute_edge_fade, create_flat_sprite, create_grid, create_sprite, wrap_columns
 from sky.volumes import Cumulus, load_light_map, trace_cumulus, trace_deck
 
-CUMULUS_SIZE, BANK_SIZE, CIRRUS_SIZE, DECK_SIZE = (768, 332), (1280, 320), (1200, 420), (1200, 800)
-DECK_COLOR = "#111925"
+CUMULUS_SIZE, BANK_SIZE, CIRRUS_SIZE, DECK_SIZE = (768, 332), (1120, 320), (1000, 360), (1050, 700)
+DECK_COLOR = "#0f1b2d"
 CUMULI = {
     "tall": Cumulus(seed=3, tower_height=175, puff_count=70, raggedness=0.0, elevation_degrees=16),
+    "broad": Cumulus(seed=21, tower_height=130, puff_count=80, raggedness=0.15, elevation_degrees=20),
     "flat": Cumulus(seed=8, tower_height=85, puff_count=55, raggedness=0.45, elevation_degrees=22),
     "ragged": Cumulus(seed=14, tower_height=45, puff_count=26, raggedness=1.0, elevation_degrees=28),
 }
@@ -34,7 +35,7 @@ class CloudLighting:
 LIGHTINGS = {
     "day": CloudLighting(0.0, ("#8499b8", "#c9d2e0", "#fffdf9"), "#b4cde4"),
     "warm": CloudLighting(0.5, ("#8892ae", "#d6cacb", "#fff3dd"), "#cfcfd2"),
-    "golden": CloudLighting(1.0, ("#7d7a98", "#d9a590", "#ffdca6"), "#e6c6a8"),
+    "golden": CloudLighting(1.0, ("#74738f", "#cf9f94", "#ffd0a0"), "#e6c6a8"),
     "dusk": CloudLighting(1.0, ("#494a70", "#96668a", "#f5a088"), "#b58a90"),
     "night": CloudLighting(0.3, ("#1f2e49", "#3a4c6b", "#7385a3"), "#33496b"),
 }
@@ -86,18 +87,18 @@ def compute_cirrus(seed: int) -> tuple[Array, Array]:
     fibers = compute_fractal(along / 5, across, 0, 0.2, 6, seed + 1, 0.66)
     ripples = compute_fractal(along, across / 1.4, 0, 0.04, 3, seed + 2, 0.7)
     coverage = compute_fractal(along / 2, across, 0, 0.6, 3, seed + 3)
-    density = wrap_columns(0.7 * coverage + 0.45 * fibers + 0.16 * ripples, overlap)
-    density += 0.28 - 0.9 * (1 - compute_edge_fade(height, 130))[:, None]
+    density = wrap_columns(0.7 * coverage + 0.42 * fibers + 0.2 * ripples, overlap)
+    density += 0.2 - 0.9 * (1 - compute_edge_fade(height, 110))[:, None]
     alpha = (1 - np.exp(-1.5 * np.maximum(density, 0) ** 2)) * compute_edge_fade(height, 50)[:, None]
     slope = np.gradient(ndimage.gaussian_filter(alpha, 2.5, mode="wrap"), axis=0)
-    brightness = 0.95 - 0.16 * np.tanh(0.5 * slope / slope.std()) - 0.3 * upward[:, :width] * alpha
+    brightness = 0.92 - 0.2 * np.tanh(0.5 * slope / slope.std()) - 0.3 * upward[:, :width] * alpha
     return brightness, alpha
 
 
 def create_deck(light: Array, seed: int, min_opacity: float, max_opacity: float) -> Array:
     """Turns the light under a slab into the opacity of a dark colour, which fades out toward the horizon."""
     (width, height), overlap = DECK_SIZE, 100
-    brightness = resize_array(0.7 * light[..., 0] + 0.3 * light[..., 2], width, height)
+    brightness = resize_array(0.7 * light[..., 0] + 0.3 * light[..., 2] - 0.08 * light[..., 1], width, height)
     columns, rows = create_grid(width + overlap, height)
     # A fine displacement frays the soft edges of the traced image. It shrinks with distance.
     nearness = 1.25 - rows / height
@@ -128,6 +129,6 @@ def create_cloud_sprites() -> dict[str, Array]:
 
 def create_deck_sprites() -> dict[str, Array]:
     """DECKS in src/services/scene/realistic/cloud-layers.ts repeats these opacity ranges."""
-    overcast = load_light_map("deck-overcast", partial(trace_deck, seed=2, cell_size=120, relief=17))
-    storm = load_light_map("deck-overcast", partial(trace_deck, seed=9, cell_size=170, relief=24))
-    return {"deck-overcast": create_deck(overcast, 1, 0.0, 0.36), "deck-storm": create_deck(storm, 3, 0.2, 0.8)}
+    overcast = load_light_map("deck-overcast", partial(trace_deck, seed=2, cell_size=90, relief=15))
+    storm = load_light_map("deck-storm", partial(trace_deck, seed=9, cell_size=130, relief=21))
+    return {"deck-overcast": create_deck(overcast, 1, 0.0, 0.4), "deck-storm": create_deck(storm, 3, 0.25, 0.85)}

@@ -108,7 +108,7 @@ def trace_deck(seed: int, cell_size: float, relief: float) -> Array:
     turbulence = compute_fractal(x * 0.8, y, z * 1.5, 34, 4, seed + 1, 0.68)
     depth = np.maximum(z - 30 + relief * (cells + turbulence), z - 56)
     extinction = 0.24 * smoothstep(0, 9, depth) * smoothstep(0, 5, 74 + 7 * cells - z)
-    rightward, upward = np.meshgrid(np.linspace(-0.58, 0.58, width + overlap), np.linspace(0.92, 0.2, height))
+    rightward, upward = np.meshgrid(np.linspace(-0.58, 0.58, width + overlap), np.linspace(0.68, 0.19, height))
     directions = np.stack([rightward, np.ones_like(rightward), upward], -1)
     origins = np.array([650, 0, -140]) + directions * (140 / upward)[..., None]
     light = trace_volume(extinction, origins, normalize_vectors(directions), 400)

@@ -13,7 +13,7 @@ TILE_SIZE, MIST_SIZE, LIGHTNING_SIZE = (480, 600), (640, 280), (640, 640)
 # Horizontal movement per unit of fall, as returned by getSlant in src/services/scene/weather-motion.ts.
 SLANTS = (0.08, 0.24, 0.45)
 # Far to near: (count, length, width, opacity). Lengths are pixels.
-RAIN_DEPTHS = [(900, 26, 0.55, 0.3), (170, 56, 0.7, 0.5), (20, 110, 1.1, 0.6)]
+RAIN_DEPTHS = [(900, 30, 0.5, 0.26), (150, 64, 0.55, 0.46), (16, 130, 0.9, 0.5)]
 # Far to near: (count, radius, edge softness as a fraction of the radius, opacity).
 SNOW_DEPTHS = [(620, 1.6, 0.6, 0.8), (130, 3.0, 0.55, 0.92), (16, 6.0, 0.9, 0.75)]
 PATCH_RADIUS = 120
@@ -59,12 +59,12 @@ def create_mist() -> Array:
 def draw_channel(canvas: ImageDraw.ImageDraw, start: Array, heading: float, strength: float, seed: int) -> None:
     """Draws a random walk downward from start, which forks into fainter and shorter channels."""
     random, point, drift = np.random.default_rng(seed), start, 0.0
-    step_count = round(150 * strength**1.3)
+    step_count = round(170 * strength**0.9)
     for index in range(step_count):
-        drift = 0.75 * drift + random.normal(0, 0.42)
-        end = point + random.uniform(3, 11) * np.array([np.sin(heading + drift), np.cos(heading + drift)])
+        drift = 0.45 * drift + random.normal(0, 0.5)
+        end = point + random.uniform(2, 13) * np.array([np.sin(heading + drift), np.cos(heading + drift)])
         fade = 1 if strength == 1 else 1 - index / step_count
-        canvas.line([*point, *end], fill=round(255 * strength**0.4 * fade), width=round(1 + 3 * strength))
+        canvas.line([*point, *end], fill=round(255 * strength**0.4 * fade), width=round(1 + 2 * strength))
         point = end
         if strength > 0.2 and random.random() < 0.06:
             fork_heading = heading + random.choice([-0.7, 0.7])
@@ -72,16 +72,16 @@ def draw_channel(canvas: ImageDraw.ImageDraw, start: Array, heading: float, stre
 
 
 def create_lightning() -> Array:
-    """A bolt below a glow in the cloud. It fades out at the bottom, where the terrain may not hide it."""
+    """A bolt below a glow in the cloud. It fades out at the bottom, as if into the rain."""
     width, height = LIGHTNING_SIZE
     image = Image.new("L", (2 * width, 2 * height))
     draw_channel(ImageDraw.Draw(image), np.array([width, 0.5 * height]), 0, 1, 6)
     columns, rows = create_grid(width, height)
-    bolt = np.asarray(image.reduce(2), np.float32) / 255 * smoothstep(0.25 * height, 0.34 * height, rows)
+    bolt = np.asarray(image.reduce(2), np.float32) / 255 * smoothstep(0.25 * height, 0.4 * height, rows)
     halo = 1.6 * ndimage.gaussian_filter(bolt, 3) + 4 * ndimage.gaussian_filter(bolt, 18)
     distance = np.hypot((columns - width / 2) / width, 1.8 * (rows / height - 0.27)) * 2
-    glow = 0.55 * smoothstep(1, 0, distance) ** 2 * np.exp(0.4 * compute_fractal(columns / 2, rows, 0, 44, 4, 2))
-    alpha = (1.3 * bolt + halo + glow) * compute_edge_fade(height, 40)[:, None]
+    glow = 0.42 * smoothstep(1, 0, distance) ** 2 * np.exp(0.4 * compute_fractal(columns / 2, rows, 0, 44, 4, 2))
+    alpha = (1.3 * bolt + halo + glow) * compute_edge_fade(height, 70)[:, None]
     return create_sprite(mix_colors(parse_hex_color("#bcc4f5"), (1, 1, 1), np.clip(alpha, 0, 1)), alpha)
 
 

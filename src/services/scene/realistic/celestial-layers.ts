@@ -1,11 +1,12 @@
 import { type Layer, type Point, type Rect, SCENE_WIDTH } from '../scene-format';
 import { getFraction, interpolate, quantize } from '../scene-math';
-import { DAY_LEVEL } from '../sky-position';
+
 import { createLinearTrack, createOscillatingTrack } from '../tracks';
+import { getSunHeight } from './lighting-blend';
 import type { RealisticContext } from './scenery';
 import { getSpriteSource } from './sprite-source';
 
-const MOON_SIZE = 104;
+const MOON_SIZE = 92;
 const MOON_PHASE_COUNT = 24;
 const MOON_GLOW_SIZE = 760;
 const SUN_GLARE_SIZE = 1300;
@@ -41,10 +42,10 @@ export function buildSunLayers({
   composition,
   crop,
 }: RealisticContext): Layer[] {
-  const highSun = getFraction(sun.level, 1, DAY_LEVEL);
+  const highSun = getSunHeight(sun);
   const isCornerFree = composition.type === 'full' || !composition.isRtl;
-  const glareCenter: Point = [composition.type === 'full' ? 1330 : 1480, crop[1] + 20];
-  const glowCenter: Point = [1400, scenery.skylineY + 480];
+  const glareCenter: Point = [composition.type === 'full' ? 1270 : 1450, crop[1] + 10];
+  const glowCenter: Point = [1380, scenery.skylineY + 420];
   const glare = isCornerFree ? highSun * interpolate(1, 0.7, weather.cloudCover) : 0;
   const glow = (1 - highSun) * getFraction(sun.level, -0.8, 0.3);
   return [
@@ -72,12 +73,12 @@ export function buildMoonLayers(context: RealisticContext): Layer[] {
   const center = getMoonCenter(context);
   const discName = `moon-${Math.round(moon.phase * MOON_PHASE_COUNT)}`;
   return [
-    buildSpriteLayer('moon-glow', center, MOON_GLOW_SIZE, opacity * 0.6 * litFraction),
     {
       ...buildSpriteLayer(discName, center, MOON_SIZE, opacity),
       id: 'moon',
       tracks: isWaxing === moon.isLitOnRight ? [] : [UPSIDE_DOWN_TRACK],
     },
+    buildSpriteLayer('moon-glow', center, MOON_GLOW_SIZE, opacity * 0.6 * litFraction ** 2),
   ].filter(isVisible);
 }
 

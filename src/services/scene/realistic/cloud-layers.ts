@@ -1,7 +1,6 @@
 import { parseColor } from '../color';
 import { type Layer, SCENE_WIDTH } from '../scene-format';
-import type { SceneWeather } from '../scene-weather';
-import { DRIZZLE_STRENGTH } from '../scene-weather';
+import { DRIZZLE_STRENGTH, type SceneWeather } from '../scene-weather';
 import type { SunState } from '../sky-position';
 import { createLinearTrack } from '../tracks';
 import { getDriftDurationMs, getHeaderTracks, HEADER_CLOUD_START_X } from '../weather-motion';
@@ -23,27 +22,32 @@ type Cumulus = {
 /** Far to near. */
 // prettier-ignore
 const CUMULI: readonly Cumulus[] = [
-  { shape: 'tall',   width: 820,  y: { open: 900, aroundCaption: 900,  header: 440 },  speed: 0.4,  phase: 0.66, minCover: 0.5 },
-  { shape: 'ragged', width: 620,  y: { open: 780, aroundCaption: 840,  header: null }, speed: 0.5,  phase: 0.3,  minCover: 0.25 },
-  { shape: 'flat',   width: 940,  y: { open: 430, aroundCaption: 90,   header: 200 },  speed: 0.7,  phase: 0.36, minCover: 0.5 },
-  { shape: 'ragged', width: 1100, y: { open: 40,  aroundCaption: -120, header: -20 },  speed: 0.9,  phase: 0.66, minCover: 0.75 },
+  { shape: 'tall',   width: 860,  y: { open: 920, aroundCaption: 920,  header: null }, speed: 0.4, phase: 0.64, minCover: 0.5 },
+  { shape: 'broad',  width: 760,  y: { open: 800, aroundCaption: 860,  header: 470 },  speed: 0.5, phase: 0.3,  minCover: 0.5 },
+  { shape: 'flat',   width: 1000, y: { open: 430, aroundCaption: 90,   header: null }, speed: 0.7, phase: 0.36, minCover: 0.5 },
+  { shape: 'ragged', width: 1200, y: { open: 40,  aroundCaption: -130, header: 130 },  speed: 0.9, phase: 0.62, minCover: 0.75 },
 ];
 
-export const DECK_COLOR = parseColor('#111925');
+/** A low sun makes cirrus stand out. */
+const CIRRUS_OPACITIES = { day: 0.4, warm: 0.55, golden: 0.9, dusk: 0.9, night: 0.25 } as const;
+
+type CloudLighting = keyof typeof CIRRUS_OPACITIES;
+
+export const DECK_COLOR = parseColor('#0f1b2d');
 
 /** The opacities are the range that tools/scenery/sky/clouds.py bakes into each sprite. */
 const DECKS = {
-  overcast: { spriteName: 'deck-overcast', minOpacity: 0, maxOpacity: 0.36 },
-  storm: { spriteName: 'deck-storm', minOpacity: 0.2, maxOpacity: 0.8 },
+  overcast: { spriteName: 'deck-overcast', minOpacity: 0, maxOpacity: 0.4 },
+  storm: { spriteName: 'deck-storm', minOpacity: 0.25, maxOpacity: 0.85 },
 } as const;
 
 type Deck = (typeof DECKS)[keyof typeof DECKS] & { opacity: number };
 
 /** The lighting that the clouds are baked in. They switch, since a moving pair cannot stay aligned. */
-function getCloudLighting({ level }: SunState): string {
+function getCloudLighting({ level, isMorning }: SunState): CloudLighting {
   if (level >= 2.5) return 'day';
   if (level >= 1.5) return 'warm';
-  if (level >= 0.1) return 'golden';
+  if (level >= (isMorning ? 0.3 : 0)) return 'golden';
   return level > -0.6 ? 'dusk' : 'night';
 }
 
@@ -59,7 +63,7 @@ function buildCumulusLayers(cumulus: Cumulus, index: number, context: RealisticC
     if (cumulus.y.header === null) return [];
     const { isRtl } = composition;
     const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
-    const tracks = getHeaderTracks({ ...cumulus, phase: 0.28 }, isRtl, weather.windSpeedKmh);
+    const tracks = getHeaderTracks(cumulus, isRtl, weather.windSpeedKmh);
     return [{ ...layer, rect: [x, crop[1] + cumulus.y.header, width, height], tracks }];
   }
 
@@ -75,13 +79,13 @@ function buildCumulusLayers(cumulus: Cumulus, index: number, context: RealisticC
   return [{ ...layer, rect: [-width, y, width, height], tracks: [drift] }];
 }
 
-/** Cirrus low in the sky, and high in it where no text needs the room. A low sun makes it stand out. */
+/** Cirrus low in the sky, and high in it where no text needs the room. */
 function buildCirrusLayers({ sun, weather, scenery, composition }: RealisticContext): Layer[] {
   const lighting = getCloudLighting(sun);
-  const opacity = lighting === 'golden' || lighting === 'dusk' ? 0.9 : 0.4;
+  const opacity = CIRRUS_OPACITIES[lighting];
   const band = { spriteName: `cirrus-${lighting}`, opacity };
   const isHeader = composition.type === 'header';
-  const lowY = isHeader ? scenery.skylineY - 50 : 820;
+  const lowY = isHeader ? scenery.skylineY - 20 : 850;
   const low = {
     ...band,
     id: 'cirrus-low',
@@ -91,7 +95,7 @@ function buildCirrusLayers({ sun, weather, scenery, composition }: RealisticCont
     phase: 0.1,
   } as const;
   if (isHeader) return [buildBandLayer(low, weather.windSpeedKmh)];
-  const highY = composition.captionPosition === 'top' ? -270 : 160;
+  const highY = composition.captionPosition === 'top' ? -320 : 160;
   const high = {
     ...band,
     id: 'cirrus-high',
@@ -132,7 +136,7 @@ export function buildCloudLayers(context: RealisticContext): Layer[] {
 
 export function getDeck({ overcast, fog, rain, snow, hasThunder }: SceneWeather): Deck {
   if (hasThunder) return { ...DECKS.storm, opacity: 1 };
-  if (rain > DRIZZLE_STRENGTH) return { ...DECKS.storm, opacity: 0.3 + 0.4 * rain };
+  if (rain > DRIZZLE_STRENGTH) return { ...DECKS.storm, opacity: 0.5 + 0.35 * rain };
   if (snow > 0) return { ...DECKS.overcast, opacity: 0.7 };
   return { ...DECKS.overcast, opacity: fog > 0 ? 0.15 : overcast };
 }
@@ -141,7 +145,7 @@ export function getDeck({ overcast, fog, rain, snow, hasThunder }: SceneWeather)
 export function buildDeckLayers({ weather, scenery, crop }: RealisticContext): Layer[] {
   const { spriteName, opacity } = getDeck(weather);
   if (opacity === 0) return [];
-  const tile = [2200, scenery.horizonY - crop[1]] as const;
+  const tile = [2800, scenery.horizonY - crop[1]] as const;
   const band = { id: 'deck', spriteName, y: crop[1], tile, opacity, speed: 0.6, phase: 0.2 };
   return [buildBandLayer(band, weather.windSpeedKmh)];
 }

@@ -5,7 +5,12 @@ import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-la
 import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
 import type { RealisticContext, Scenery } from './scenery';
 import { buildSkyLayer, getSkyGradient, getSkyPalette } from './sky-gradient';
-import { buildFogLayers, buildShimmerLayers, buildTerrainLayers } from './terrain-layers';
+import {
+  buildFogLayers,
+  buildShimmerLayers,
+  buildSnowTintLayers,
+  buildTerrainLayers,
+} from './terrain-layers';
 import { buildTextScrim } from './text-scrim';
 import {
   buildBoltLayers,
@@ -65,14 +70,16 @@ export function createRealisticScene(id: string, scenery: Scenery): Scene {
           ...buildSunLayers(context),
           ...buildCloudLayers(context),
           ...buildDeckLayers(context),
-          ...buildBoltLayers(context),
+
           ...buildTerrainLayers(context),
+          ...buildSnowTintLayers(context),
           ...buildShimmerLayers(context),
           ...buildFogLayers(context),
           ...buildMistLayers(context),
           ...buildShadeLayers(context),
           ...buildFlashLayers(context),
           ...(isScrimInFront ? scrim.layers : []),
+          ...buildBoltLayers(context),
           ...buildPrecipitationLayers(context),
         ],
         topCaptionBackdrops: scrim.backdrops,

@@ -4,15 +4,15 @@ import { DAY_LEVEL, NIGHT_LEVEL, type SunState } from '../sky-position';
 import { TERRAIN_LIGHTINGS, type TerrainLighting } from './scenery';
 
 /** The share of each lighting in the picture. The shares add up to 1. */
-export type LightingWeights = Record<TerrainLighting, number>;
+type LightingWeights = Partial<Record<TerrainLighting, number>>;
 
-export type BlendStep = { lighting: TerrainLighting; opacity: number };
+type BlendStep = { lighting: TerrainLighting; opacity: number };
 
 /** A lighting with a smaller share is not worth its bitmap. */
 const MIN_WEIGHT = 0.04;
-/** The snow images have no golden or overcast form, so this much of the bare ground's light is kept. */
-const GOLDEN_ON_SNOW = 0.45;
-const OVERCAST_ON_SNOW = 0.3;
+/** The snow images have no golden or overcast form, so the night image dims the sunlit one. */
+const LOW_SUN_DIMMING = 0.4;
+const OVERCAST_DIMMING = 0.15;
 
 /** From 0 at night to 1. Direct light leaves the peaks soon after sunset; light under cloud fades earlier. */
 export function getDaylight({ level }: SunState, { overcast }: SceneWeather): number {
@@ -23,22 +23,26 @@ export function getDaylight({ level }: SunState, { overcast }: SceneWeather): nu
   );
 }
 
-export function getLightingWeights(sun: SunState, weather: SceneWeather): LightingWeights {
-  const daylight = getDaylight(sun, weather);
-  const highSun = getFraction(sun.level, 1, DAY_LEVEL);
-  const clearLight = daylight * (1 - weather.overcast);
-  const snow = Math.sqrt(weather.snowCover);
+/** From 0 in golden light to 1 in full day. */
+export function getSunHeight({ level }: SunState): number {
+  return getFraction(level, 1, DAY_LEVEL);
+}
 
-  const day = clearLight * highSun * (1 - snow);
-  const golden = clearLight * (1 - highSun) * interpolate(1, GOLDEN_ON_SNOW, snow);
-  const overcast = daylight * weather.overcast * interpolate(1, OVERCAST_ON_SNOW, snow);
+/** Snow is never mixed with bare ground, whose plants would show through it. */
+export function getLightingWeights(sun: SunState, weather: SceneWeather): LightingWeights {
+  const { overcast, snowCover } = weather;
+  const daylight = getDaylight(sun, weather);
+  const sunHeight = getSunHeight(sun);
+  if (snowCover > 0) {
+    const brightness =
+      daylight * (1 - interpolate(LOW_SUN_DIMMING * (1 - sunHeight), OVERCAST_DIMMING, overcast));
+    return { 'snow-day': brightness, 'snow-night': 1 - brightness };
+  }
   return {
-    day,
-    golden,
-    overcast,
-    'snow-day': daylight - day - golden - overcast,
-    night: (1 - daylight) * (1 - snow),
-    'snow-night': (1 - daylight) * snow,
+    day: daylight * (1 - overcast) * sunHeight,
+    golden: daylight * (1 - overcast) * (1 - sunHeight),
+    overcast: daylight * overcast,
+    night: 1 - daylight,
   };
 }
 
@@ -48,8 +52,10 @@ export function getLightingWeights(sun: SunState, weather: SceneWeather): Lighti
  */
 export function listBlendSteps(weights: LightingWeights): BlendStep[] {
   let totalWeight = 0;
-  return TERRAIN_LIGHTINGS.filter((lighting) => weights[lighting] >= MIN_WEIGHT).map((lighting) => {
-    totalWeight += weights[lighting];
-    return { lighting, opacity: quantize(weights[lighting] / totalWeight, 50) };
+  return TERRAIN_LIGHTINGS.flatMap((lighting) => {
+    const weight = weights[lighting] ?? 0;
+    if (weight < MIN_WEIGHT) return [];
+    totalWeight += weight;
+    return [{ lighting, opacity: quantize(weight / totalWeight, 50) }];
   });
 }

@@ -22,7 +22,7 @@ export type Scenery = {
   shimmer: SceneryRect | null;
   horizonY: number;
   skylineY: number;
-  sky: Record<TerrainLighting, readonly SkyStop[]>;
+  sky: Record<'day' | 'golden' | 'overcast' | 'night', readonly SkyStop[]>;
 };
 
 /** The input of every Realistic layer builder. */

@@ -5,19 +5,19 @@ import { DAY_LEVEL, NIGHT_LEVEL } from '../sky-position';
 import { getDaylight } from './lighting-blend';
 import type { RealisticContext, Scenery, SkyStop } from './scenery';
 
-/** `depth` runs from 0 at the top of the canvas to 1 at the horizon. No terrain is rendered at `dusk`. */
+/** `depth` runs from 0 at the top of the canvas to 1 at the horizon. No terrain is rendered at `dawn` or `dusk`. */
 // prettier-ignore
 const STOPS = [
-  { slot: 'sky-top',     depth: 0,    dusk: '#26386a' },
-  { slot: 'sky-high',    depth: 0.25, dusk: '#34497f' },
-  { slot: 'sky-middle',  depth: 0.45, dusk: '#4f5d92' },
-  { slot: 'sky-low',     depth: 0.6,  dusk: '#7a729e' },
-  { slot: 'sky-lower',   depth: 0.72, dusk: '#b0859b' },
-  { slot: 'sky-haze',    depth: 0.85, dusk: '#df9c88' },
-  { slot: 'sky-horizon', depth: 1,    dusk: '#eeae7c' },
+  { slot: 'sky-top',     depth: 0,    dawn: '#27437a', dusk: '#26386a' },
+  { slot: 'sky-high',    depth: 0.25, dawn: '#35568f', dusk: '#34497f' },
+  { slot: 'sky-middle',  depth: 0.45, dawn: '#5070a6', dusk: '#4f5d92' },
+  { slot: 'sky-low',     depth: 0.6,  dawn: '#7c8bb7', dusk: '#7a729e' },
+  { slot: 'sky-lower',   depth: 0.72, dawn: '#b0a0c0', dusk: '#b0859b' },
+  { slot: 'sky-haze',    depth: 0.85, dawn: '#dfb0b6', dusk: '#df9c88' },
+  { slot: 'sky-horizon', depth: 1,    dawn: '#f0c3a8', dusk: '#eeae7c' },
 ] as const;
 
-const DUSK_LEVEL = -0.3;
+const TWILIGHT_LEVEL = -0.3;
 const GOLDEN_LEVEL = 0.5;
 
 export type SkyGradient = readonly { slot: string; y: number; color: Rgb }[];
@@ -45,17 +45,18 @@ export function getSkyColorAt(gradient: SkyGradient, y: number): Rgb {
 function getClearColor(
   { scenery: { sky }, sun: { level } }: RealisticContext,
   y: number,
-  dusk: Rgb,
+  twilight: Rgb,
 ): Rgb {
-  if (level < DUSK_LEVEL) {
+  if (level < TWILIGHT_LEVEL) {
     return mixColors(
       sampleScenerySky(sky.night, y),
-      dusk,
-      getFraction(level, NIGHT_LEVEL, DUSK_LEVEL),
+      twilight,
+      getFraction(level, NIGHT_LEVEL, TWILIGHT_LEVEL),
     );
   }
   const golden = sampleScenerySky(sky.golden, y);
-  if (level < 1) return mixColors(dusk, golden, getFraction(level, DUSK_LEVEL, GOLDEN_LEVEL));
+  if (level < 1)
+    return mixColors(twilight, golden, getFraction(level, TWILIGHT_LEVEL, GOLDEN_LEVEL));
   return mixColors(golden, sampleScenerySky(sky.day, y), getFraction(level, 1, DAY_LEVEL));
 }
 
@@ -67,9 +68,9 @@ function getOvercastColor({ scenery, sun, weather }: RealisticContext, y: number
 
 /** Mixes the skies that the terrain was rendered under, so that its haze and reflections match. */
 export function getSkyGradient(context: RealisticContext): SkyGradient {
-  return STOPS.map(({ slot, depth, dusk }) => {
+  return STOPS.map(({ slot, depth, dawn, dusk }) => {
     const y = depth * context.scenery.horizonY;
-    const clear = getClearColor(context, y, parseColor(dusk));
+    const clear = getClearColor(context, y, parseColor(context.sun.isMorning ? dawn : dusk));
     return {
       slot,
       y,

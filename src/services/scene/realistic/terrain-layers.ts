@@ -1,12 +1,27 @@
-import type { Layer, Track } from '../scene-format';
+import {
+  type GradientSource,
+  type Layer,
+  SCENE_HEIGHT,
+  SCENE_WIDTH,
+  type Track,
+} from '../scene-format';
 import { interpolate, quantize } from '../scene-math';
-import type { SceneWeather } from '../scene-weather';
+import { DRIZZLE_STRENGTH, type SceneWeather } from '../scene-weather';
 import { createOscillatingTrack } from '../tracks';
-import { getDaylight, getLightingWeights, listBlendSteps } from './lighting-blend';
+import { getDaylight, getLightingWeights, getSunHeight, listBlendSteps } from './lighting-blend';
 import type { RealisticContext, SceneryRect } from './scenery';
 
 /** The most pixels per canvas unit that each kind of image is exported with. */
 const RESOLUTIONS = { terrain: 1, fog: 0.5, shimmer: 0.6 } as const;
+
+const SNOW_TINT_SOURCE: GradientSource = {
+  type: 'gradient',
+  stops: [
+    { offset: 0, slot: 'sky-horizon', opacity: 0 },
+    { offset: 0.15, slot: 'sky-horizon', opacity: 1 },
+    { offset: 1, slot: 'sky-horizon', opacity: 0.8 },
+  ],
+};
 
 type SceneryImage = { kind: keyof typeof RESOLUTIONS; name: string; rect: SceneryRect };
 
@@ -36,6 +51,15 @@ export function buildTerrainLayers({ sceneId, scenery, sun, weather }: Realistic
   );
 }
 
+/** The snow images are lit by a high sun. The colour of the horizon warms them at sunset and greys them under cloud. */
+export function buildSnowTintLayers({ scenery, sun, weather }: RealisticContext): Layer[] {
+  const amount = getDaylight(sun, weather) * Math.max(1 - getSunHeight(sun), weather.overcast);
+  const opacity = quantize(0.22 * amount, 50);
+  if (weather.snowCover === 0 || opacity === 0) return [];
+  const rect = [0, scenery.skylineY, SCENE_WIDTH, SCENE_HEIGHT - scenery.skylineY] as const;
+  return [{ id: 'snow-tint', source: SNOW_TINT_SOURCE, rect, opacity, tracks: [] }];
+}
+
 /** Two ripple patterns that fade in turn while they slide, faster in wind and rain. */
 export function buildShimmerLayers({
   sceneId,
@@ -61,11 +85,11 @@ export function buildShimmerLayers({
   );
 }
 
-/** From 0 in clear air to 1 in fog. Falling rain and snow also shorten the view. */
+/** The opacity of the baked fog. Falling rain and snow also shorten the view. */
 export function getFogDensity({ fog, rain, snow }: SceneWeather): number {
-  if (snow > 0) return 0.3 + 0.3 * snow;
-  if (rain > 0) return 0.4;
-  return fog;
+  if (snow > 0) return 0.2 + 0.3 * snow;
+  if (rain > 0) return rain <= DRIZZLE_STRENGTH ? 0.45 : 0.26;
+  return 0.9 * fog;
 }
 
 export function buildFogLayers({ sceneId, scenery, sun, weather }: RealisticContext): Layer[] {

@@ -4,10 +4,10 @@ import {
   getPaleScrimColor,
   PALE_SCRIM_SLOT,
 } from '../caption-scrim';
-import { formatColor, mixColors, parseColor, type Rgb, WHITE } from '../color';
+import { formatColor, getOverlayOpacity, mixColors, parseColor, type Rgb, WHITE } from '../color';
 import { buildHeaderScrim, getScrimColor, SCRIM_SLOT } from '../header-scrim';
 import { HEADER_TEXT_AREA, TOP_CAPTION_BAND } from '../scene';
-import type { Palette } from '../scene-format';
+import { type Palette, type Rect, SCENE_WIDTH } from '../scene-format';
 import { NIGHT_LEVEL } from '../sky-position';
 import { DECK_COLOR, getDeck } from './cloud-layers';
 import { getDaylight } from './lighting-blend';
@@ -16,6 +16,17 @@ import { getSkyColorAt, type SkyGradient } from './sky-gradient';
 import { getFogDensity } from './terrain-layers';
 import { FLASH_COLOR, FLASH_OPACITY, getShadeOpacity, SHADE_COLOR } from './weather-layers';
 
+/** `palette` holds the slots that `layers` draw with. */
+type TextScrim = CaptionScrim & { palette: Palette };
+
+/** Up to this opacity a filter only makes the sky look richer. A lighter sky gets navy text instead. */
+const MAX_FILTER_OPACITY = 0.52;
+const CAPTION_FILTER_AREA: Rect = [
+  0,
+  0,
+  SCENE_WIDTH,
+  Math.ceil(TOP_CAPTION_BAND.bottom / HEADER_TEXT_AREA.height),
+];
 /** The most that the glare of the sun lightens the sky behind text. */
 const GLARE_AT_TEXT = 0.06;
 const FOG_COLORS = { day: parseColor('#ccd2d8'), night: parseColor('#45566f') };
@@ -48,26 +59,34 @@ function listBackdrops(
   ];
 }
 
-/** Adjusts the sky behind whatever text the composition puts on it. `palette` holds the slots it draws with. */
-export function buildTextScrim(
-  context: RealisticContext,
-  gradient: SkyGradient,
-): CaptionScrim & { palette: Palette } {
-  const { composition, crop } = context;
+/** A graduated filter that gives white text its contrast in the text area of `area`. */
+function buildFilter(area: Rect, color: Rgb, backdrops: readonly Rgb[]): TextScrim {
+  const layer = buildHeaderScrim(area, color, backdrops);
+  return {
+    layers: layer.opacity > 0 ? [layer] : [],
+    backdrops: backdrops.map((backdrop) => mixColors(backdrop, color, layer.opacity)),
+    palette: { [SCRIM_SLOT]: formatColor(color) },
+  };
+}
+
+/** Adjusts the sky behind whatever text the composition puts on it. */
+export function buildTextScrim(context: RealisticContext, gradient: SkyGradient): TextScrim {
+  const { composition, crop, weather } = context;
   const skyTop = getSkyColorAt(gradient, 0);
+  // Over a deck, a darker filter needs less opacity, and so leaves more of its texture.
+  const filterColor = mixColors(getScrimColor(skyTop), DECK_COLOR, 0.6 * weather.overcast);
   if (composition.type === 'header') {
     const textBottom = crop[1] + crop[3] * HEADER_TEXT_AREA.height;
-    const color = getScrimColor(skyTop);
-    const layer = buildHeaderScrim(
-      crop,
-      color,
-      listBackdrops(context, gradient, crop[1], textBottom),
-    );
-    return { layers: [layer], backdrops: [], palette: { [SCRIM_SLOT]: formatColor(color) } };
+    return buildFilter(crop, filterColor, listBackdrops(context, gradient, crop[1], textBottom));
   }
   if (composition.captionPosition !== 'top') return { layers: [], backdrops: [], palette: {} };
-  const skyMiddle = getSkyColorAt(gradient, TOP_CAPTION_BAND.bottom);
+
   const backdrops = listBackdrops(context, gradient, TOP_CAPTION_BAND.top, TOP_CAPTION_BAND.bottom);
+  const isPaleSky = weather.overcast > 0 && weather.rain === 0;
+  if (!isPaleSky && getOverlayOpacity(WHITE, filterColor, backdrops) <= MAX_FILTER_OPACITY) {
+    return buildFilter(CAPTION_FILTER_AREA, filterColor, backdrops);
+  }
+  const skyMiddle = getSkyColorAt(gradient, TOP_CAPTION_BAND.bottom);
   return {
     ...buildCaptionScrim(backdrops, { skyTop, skyMiddle }),
     palette: {

@@ -1,5 +1,6 @@
 import { parseColor } from '../color';
 import { LIGHTNING_TRACK } from '../lightning';
+import { TOP_CAPTION_BAND } from '../scene';
 import { type GradientSource, type Layer, SCENE_RECT } from '../scene-format';
 import { interpolate, quantize } from '../scene-math';
 import { DRIZZLE_STRENGTH } from '../scene-weather';
@@ -12,12 +13,12 @@ import { getSpriteSource } from './sprite-source';
 import { getFogDensity } from './terrain-layers';
 
 export const SHADE_SLOT = 'shade';
-export const SHADE_COLOR = parseColor('#0e1724');
+export const SHADE_COLOR = parseColor('#0a1728');
 export const FLASH_SLOT = 'flash';
 export const FLASH_COLOR = parseColor('#cdd3ff');
-export const FLASH_OPACITY = 0.08;
+export const FLASH_OPACITY = 0.05;
 
-const LIGHTNING_SIZE = 860;
+const LIGHTNING_SIZE = 780;
 
 /** Far to near. The tile sizes differ, so that the three never line up into a pattern. */
 const DEPTHS = [
@@ -48,15 +49,14 @@ export function buildShadeLayers(context: RealisticContext): Layer[] {
 
 /** Wisps that drift across the peaks and, in fog, the valley. They keep the baked fog from looking still. */
 export function buildMistLayers({ sun, weather, scenery }: RealisticContext): Layer[] {
-  const density = getFogDensity(weather);
-  if (density === 0) return [];
-  const opacity = quantize(density * interpolate(0.12, 0.8, getDaylight(sun, weather)), 20);
+  if (getFogDensity(weather) === 0) return [];
+  const opacity = quantize(interpolate(0.08, 0.5, getDaylight(sun, weather)), 20);
   const band = { spriteName: 'mist', opacity };
   const bands = [
     {
       ...band,
       id: 'mist-far',
-      y: scenery.skylineY - 60,
+      y: scenery.skylineY,
       tile: [1500, 440],
       speed: 0.4,
       phase: 0.2,
@@ -75,10 +75,10 @@ export function buildMistLayers({ sun, weather, scenery }: RealisticContext): La
     .map((mist) => buildBandLayer(mist, weather.windSpeedKmh));
 }
 
-/** A bolt behind the skyline, below a top caption and beside the header's text. */
+/** A bolt that ends in the distant terrain, below a top caption or beside the header's text. */
 export function buildBoltLayers({ weather, scenery, composition }: RealisticContext): Layer[] {
   if (!weather.hasThunder) return [];
-  let [centerX, y] = [1010, Math.max(scenery.skylineY - 440, 780)];
+  let [centerX, y] = [1010, Math.max(scenery.horizonY - 1000, TOP_CAPTION_BAND.bottom - 80)];
   if (composition.type === 'header')
     [centerX, y] = [composition.isRtl ? 190 : 1250, scenery.skylineY - 520];
   return [
