@@ -62,12 +62,22 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
     ],
   },
   plugins: [
     'expo-router',
     'expo-background-task',
     '@bacons/apple-targets',
+    [
+      'expo-build-properties',
+      // Notifee ships its Android core inside its package. The path is relative to android/app.
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    ['./plugins/with-notification-icon', { icon: './assets/brand/notification-icon.png' }],
     ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
     [
       'expo-location',

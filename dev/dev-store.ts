@@ -4,6 +4,11 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { StoreStatus } from '@/services/billing/billing';
 
+import {
+  EMPTY_NOTIFICATION_CENTER,
+  type NotificationCenterState,
+} from './fakes/notification-center';
+
 export const LOCATION_SCRIPTS = [
   'seoul',
   'berlin',
@@ -35,7 +40,7 @@ export const EMPTY_STORE_STATUS: StoreStatus = {
   previewStartedAt: null,
 };
 
-export interface DevState {
+export interface DevState extends NotificationCenterState {
   /** Added to the device clock. */
   clockOffsetMs: number;
   isOffline: boolean;
@@ -50,6 +55,7 @@ export interface DevState {
 }
 
 const INITIAL_STATE: DevState = {
+  ...EMPTY_NOTIFICATION_CENTER,
   clockOffsetMs: 0,
   isOffline: false,
   locationScript: 'seoul',

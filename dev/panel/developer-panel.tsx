@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import { useDevStore } from '../dev-store';
 import { ClockSection, LocationSection, NetworkSection } from './device-sections';
+import { NotificationSection, RefreshSection } from './notification-sections';
 import { PanelButton } from './panel-controls';
 import { BillingSection, WallpaperSection } from './plus-sections';
 
@@ -29,10 +30,12 @@ export function DeveloperPanel(): ReactElement {
         <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
           <PanelButton label="Close" onPress={closePanel} />
           <ClockSection />
+          <RefreshSection />
           <NetworkSection />
           <LocationSection />
           <BillingSection />
           <WallpaperSection />
+          <NotificationSection onTap={closePanel} />
         </ScrollView>
       </Modal>
     </>

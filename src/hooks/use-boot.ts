@@ -5,6 +5,7 @@ import { findPlaceOrFirst } from '@/services/places/places.service';
 import { watchDevice } from '@/stores/device-store';
 import { useEntitlementStore } from '@/stores/entitlement-store';
 import { loadCachedForecast } from '@/stores/forecast-store';
+import { useNotificationSettingsStore } from '@/stores/notifications-store';
 import { usePlacesStore } from '@/stores/places-store';
 import { useSettingsStore } from '@/stores/settings-store';
 import { useWallpaperStore } from '@/stores/wallpaper-store';
@@ -19,6 +20,7 @@ async function loadStores(): Promise<void> {
     usePlacesStore.load(),
     useEntitlementStore.load(),
     useWallpaperStore.load(),
+    useNotificationSettingsStore.load(),
   ]);
   const { places, selectedPlaceId } = usePlacesStore.getState();
   const selectedPlace = findPlaceOrFirst(places, selectedPlaceId);

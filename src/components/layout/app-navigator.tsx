@@ -1,8 +1,10 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { useBackgroundRefresh } from '@/hooks/use-background-refresh';
 import { useForegroundEffect } from '@/hooks/use-foreground-effect';
 import { useIsRightToLeft } from '@/hooks/use-formatter';
+import { useNotificationTaps } from '@/hooks/use-notification-taps';
 import { usePlaceUpdates } from '@/hooks/use-place-updates';
 import { useServices } from '@/hooks/use-services';
 import { updateDisplayOptions } from '@/stores/display-store';
@@ -26,15 +28,17 @@ export function AppNavigator(): ReactElement {
 
   useForegroundEffect(updateDisplayOptions);
   usePlaceUpdates();
+  useBackgroundRefresh();
+  useNotificationTaps();
 
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" options={{ animation: 'none' }} />
-        <Stack.Protected guard={!hasPlaces}>
+        <Stack.Protected guard={!hasPlaces} redirectTo="/today">
           <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
         </Stack.Protected>
-        <Stack.Protected guard={hasPlaces}>
+        <Stack.Protected guard={hasPlaces} redirectTo="/onboarding">
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="search" />
           <Stack.Screen name="about" />

@@ -6,11 +6,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useServices } from '@/hooks/use-services';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import { hideToast, reportSaveFailure } from '@/stores/toast-store';
 
 export function DeleteDataRow(): ReactElement {
   const { t } = useFormatter();
+  const services = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
 
@@ -18,7 +20,7 @@ export function DeleteDataRow(): ReactElement {
     closeSheet();
     // An open Undo would bring a place back.
     hideToast();
-    deleteAllData().catch(reportSaveFailure);
+    deleteAllData(services).catch(reportSaveFailure);
   }
 
   return (

@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
+import { NotificationSettings } from '@/components/notifications/notification-settings';
 import { PlusSettings } from '@/components/plus/plus-settings';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { WidgetSettings } from '@/components/widget/widget-settings';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { DeleteDataRow } from './delete-data-row';
@@ -20,6 +22,8 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <PlusSettings />
         <DisplaySettings />
+        <NotificationSettings />
+        <WidgetSettings />
         <ListGroup footer={t('settings.dataFooter')}>
           <ListRow
             icon={Info}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ForecastBanner } from '@/components/forecast/forecast-banner';
 import { ProviderCredit } from '@/components/layout/provider-credit';
+import { MorningOffer } from '@/components/notifications/morning-offer';
 import { Text } from '@/components/ui/text';
 import type { ForecastState } from '@/hooks/use-forecast';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -31,6 +32,7 @@ export function TodayCards({ forecast, state }: TodayCardsProps): ReactElement {
       <ForecastBanner state={state} />
       <AdviceCard advice={advice} isRefreshing={state.isRefreshing} onRefresh={state.refresh} />
       <DayTileRow tiles={advice.tiles} />
+      <MorningOffer />
       <NowcastCard nowcast={advice.nowcast} />
       {advice.airQuality && <AirQualityCard airQuality={advice.airQuality} />}
       {advice.tip && <TipCard tip={advice.tip} />}

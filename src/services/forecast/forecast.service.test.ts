@@ -4,6 +4,7 @@ import { AxiosError } from 'axios';
 import { replacePlace, savePlace } from '@/services/places/places.service';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import { buildForecastBody, stubApi } from '@/test/api-stub';
+import { buildDevice } from '@/test/device-builder';
 import { buildClock, buildNetwork } from '@/test/device-stubs';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildPlace } from '@/test/place-builder';
@@ -83,7 +84,7 @@ test('reports a malformed reply as a server failure', async () => {
 
 test('writes nothing back when all data is deleted during the request', async () => {
   stubApi(async () => {
-    await deleteAllData();
+    await deleteAllData(buildDevice().services);
     return { data };
   });
 

@@ -1,16 +1,36 @@
 import { entitlementRepo } from '@/services/billing/entitlement.repo';
 import { forecastRepo } from '@/services/forecast/forecast.repo';
+import { notificationLogRepo } from '@/services/notifications/notification-log.repo';
+import { notificationSettingsRepo } from '@/services/notifications/notification-settings.repo';
 import { placesRepo } from '@/services/places/places.repo';
+import {
+  abortVerifications,
+  runRefresh,
+  withPublishLock,
+  type RefreshServices,
+} from '@/services/refresh/refresh.service';
 import { wallpaperSettingsRepo } from '@/services/wallpaper/wallpaper-settings.repo';
 
 import { settingsRepo } from './settings.repo';
 
-/** Deletes every record. The app store keeps the preview-used flag, so that survives. */
-export async function deleteAllData(): Promise<void> {
+async function deleteRecords(): Promise<void> {
   await settingsRepo.clear();
-  // The places go before the forecasts: a refresh in flight saves nothing for a deleted place.
+  // The places go first: without them a refresh saves no forecast and starts no verification.
   await placesRepo.clear();
+  abortVerifications();
   await forecastRepo.clear();
   await wallpaperSettingsRepo.clear();
   await entitlementRepo.clear();
+  await notificationSettingsRepo.clear();
+  await notificationLogRepo.clear();
+}
+
+/**
+ * Deletes every record, cancels the notifications, and clears the widget and the wallpaper. The app
+ * store keeps the preview-used flag, so that survives.
+ */
+export async function deleteAllData(services: RefreshServices): Promise<void> {
+  await withPublishLock(deleteRecords);
+  const errors = await runRefresh(services, 'publish');
+  if (errors.length > 0) throw errors[0];
 }

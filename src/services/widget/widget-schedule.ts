@@ -4,6 +4,7 @@ import { DAY_END_MINUTES } from '@/services/advice/advice-window';
 import { getDayParts } from '@/services/forecast/day-parts';
 import type { Forecast } from '@/services/forecast/forecast';
 import { NOWCAST_STEP_MS } from '@/services/forecast/forecast-rows';
+import { STALE_AGE_MS } from '@/services/forecast/freshness';
 
 /** For this long the widget also follows the nowcast and twilight, a quarter of an hour at a time. */
 const DENSE_DURATION_MS = DAY_MS;
@@ -25,7 +26,7 @@ export function getChangeInstants(forecast: Forecast, now: number): number[] {
     ),
     ...forecast.hourly.flatMap((row) => [row.time, row.time + HOUR_MS]),
     ...forecast.daily.flatMap((row) => getLocalBoundaries(forecast, row.date)),
-    forecast.fetchedAt + DAY_MS,
+    forecast.fetchedAt + STALE_AGE_MS,
   ]);
   return [...instants].filter((instant) => instant > now).sort((first, second) => first - second);
 }

@@ -9,6 +9,11 @@ export const widget: Translation<'widget'> = {
   noPlace: { headline: 'أضف مكانًا', detail: 'اضغط لاختيار مكانك الأول' },
   noForecast: { headline: 'لا توقعات بعد', detail: 'اضغط لتحميلها' },
   expired: { headline: 'حان وقت التحديث', detail: 'اضغط لتوقعات جديدة' },
+  settings: {
+    title: 'الأداة',
+    place: 'مكان الأداة',
+    footer: 'لإضافتها، اضغط مطولًا على الشاشة الرئيسية وابحث عن Skysill بين الأدوات.',
+  },
   spoken: {
     message: '{{title}}. {{headline}}. {{detail}}.',
     conditions: '{{place}}، {{temperature}}، {{condition}}. {{headline}}. {{reason}}.',

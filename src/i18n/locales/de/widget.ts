@@ -9,6 +9,12 @@ export const widget: Translation<'widget'> = {
   noPlace: { headline: 'Füge einen Ort hinzu', detail: 'Tippe, um ihn auszuwählen' },
   noForecast: { headline: 'Noch keine Vorhersage', detail: 'Tippe, um sie zu laden' },
   expired: { headline: 'Zeit zum Aktualisieren', detail: 'Tippe für eine neue Vorhersage' },
+  settings: {
+    title: 'Widget',
+    place: 'Ort des Widgets',
+    footer:
+      'Zum Hinzufügen hältst du den Startbildschirm gedrückt und wählst Skysill unter den Widgets.',
+  },
   spoken: {
     message: '{{title}}. {{headline}}. {{detail}}.',
     conditions: '{{place}}, {{temperature}}, {{condition}}. {{headline}}. {{reason}}.',

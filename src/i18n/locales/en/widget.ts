@@ -8,6 +8,11 @@ export const widget = {
   noPlace: { headline: 'Add a place', detail: 'Tap to choose your first one' },
   noForecast: { headline: 'No forecast yet', detail: 'Tap to load it' },
   expired: { headline: 'Time to refresh', detail: 'Tap for a new forecast' },
+  settings: {
+    title: 'Widget',
+    place: 'Widget place',
+    footer: 'To add it, touch and hold your home screen and find Skysill among the widgets.',
+  },
   spoken: {
     message: '{{title}}. {{headline}}. {{detail}}.',
     conditions: '{{place}}, {{temperature}}, {{condition}}. {{headline}}. {{reason}}.',

@@ -1,0 +1,72 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { UtcOffsets } from '@/lib/local-time';
+import type { Billing, StoreStatus } from '@/services/billing/billing';
+import type { RefreshServices } from '@/services/refresh/refresh.service';
+
+import {
+  createNotificationCenter,
+  EMPTY_NOTIFICATION_CENTER,
+  type NotificationCenterState,
+} from '../../dev/fakes/notification-center';
+import { getTestInstant, TEST_UTC_OFFSETS } from './forecast-builder';
+
+export const FREE_STATUS: StoreStatus = {
+  isSubscribed: false,
+  plusExpiresAt: null,
+  isPending: false,
+  previewStartedAt: null,
+};
+
+interface DeviceOptions {
+  now?: number;
+  utcOffsets?: UtcOffsets;
+}
+
+/** Builds an online phone in Vienna at 09:00 on `TEST_DATE` that allows notifications. */
+export function buildDevice(options: DeviceOptions = {}) {
+  const { now = getTestInstant('09:00'), utcOffsets = TEST_UTC_OFFSETS } = options;
+  const state = { now, utcOffsets, isOnline: true };
+  const clock = { getNow: () => state.now, subscribe: () => () => undefined };
+  const center = createStore<NotificationCenterState>(() => ({
+    ...EMPTY_NOTIFICATION_CENTER,
+    notificationPermission: 'granted',
+  }));
+
+  const services = {
+    clock,
+    timeZone: { getUtcOffsets: () => state.utcOffsets },
+    network: { isOnline: async () => state.isOnline, subscribe: () => () => undefined },
+    billing: {
+      getPrice: jest.fn(),
+      subscribe: jest.fn(),
+      startPreview: jest.fn(),
+      restore: jest.fn(),
+      verify: jest.fn<Promise<StoreStatus>, []>().mockResolvedValue(FREE_STATUS),
+      manageUrl: '',
+    } satisfies Billing,
+    notifications: createNotificationCenter(center, clock),
+    widget: { publish: jest.fn(), clear: jest.fn() },
+    wallpaper: {
+      supportsLiveWallpaper: true,
+      publish: jest.fn(),
+      clear: jest.fn(),
+      isActive: jest.fn(),
+      openSystemPreview: jest.fn(),
+    },
+  } satisfies RefreshServices;
+
+  return {
+    services,
+    state,
+    center,
+    /** Moves the clock, and delivers the scheduled notifications that it passes. */
+    advanceTo(instant: number) {
+      state.now = instant;
+      services.notifications.deliverDue();
+    },
+    getSent: () => center.getState().sentNotifications,
+    getScheduled: () => center.getState().scheduledNotifications,
+    getShown: () => center.getState().shownNotifications,
+  };
+}
