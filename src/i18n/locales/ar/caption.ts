@@ -42,7 +42,7 @@ export const caption: Translation<'caption'> = {
     },
   },
   severe: {
-    thunder: 'عاصفة رعدية، الأفضل البقاء في الداخل',
+    thunder: 'عاصفة رعدية، انتبه لنفسك',
     freezingRain: 'مطر متجمد، انتبه لخطواتك',
     heavyRain: 'المطر ينهمر بغزارة',
     heavySnow: 'ثلوج كثيفة، اخرج مبكرًا',

@@ -42,7 +42,7 @@ export const caption: Translation<'caption'> = {
     },
   },
   severe: {
-    thunder: 'Gewitter, bleib lieber drinnen',
+    thunder: 'Gewitter, pass auf dich auf',
     freezingRain: 'Eisregen, Vorsicht glatt',
     heavyRain: 'Es schüttet',
     heavySnow: 'Starker Schneefall, plane mehr Zeit ein',

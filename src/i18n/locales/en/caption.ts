@@ -41,7 +41,7 @@ export const caption = {
     },
   },
   severe: {
-    thunder: 'Thunder about, best stay in',
+    thunder: 'Thunder about, take care',
     freezingRain: 'Freezing rain, watch your step',
     heavyRain: 'It is pouring',
     heavySnow: 'Heavy snow, allow extra time',
