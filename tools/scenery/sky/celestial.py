@@ -9,6 +9,7 @@ from scenery.tone import parse_hex_color
 from sky.sprites import create_flat_sprite, create_grid, create_sprite
 
 MOON_SIZE, MOON_PHASE_COUNT = 144, 24
+MOON_MARGIN = 1.04  # The width of the sprite in diameters of the disc.
 GLOW_SIZE = 320
 STAR_FIELD_SIZE = (1080, 1125)
 # (x, y, x radius, y radius) on the unit disc as seen from the north, with y upward.
@@ -53,16 +54,20 @@ def compute_moon_albedo(x: Array, y: Array, z: Array) -> Array:
     return albedo
 
 
+def create_moon_mask() -> Array:
+    return smoothstep(1.01, 0.98, MOON_MARGIN * create_polar_grid(MOON_SIZE)[2])
+
+
 def create_moon(phase: float) -> Array:
-    """phase is 0 at new moon and 0.5 at full. The unlit part has the colour of the night sky, and hides the stars."""
-    x, y, radius = (1.04 * axis for axis in create_polar_grid(MOON_SIZE))
+    """phase is 0 at new moon and 0.5 at full. The unlit part is transparent, as the sky is in front of it."""
+    x, y, radius = (MOON_MARGIN * axis for axis in create_polar_grid(MOON_SIZE))
     z = np.sqrt(np.maximum(1 - radius**2, 0))
     relief = 0.05 * compute_fractal(x, y, z, 0.1, 3, 4, 0.7)
     incidence = x * np.sin(2 * np.pi * phase) - z * np.cos(2 * np.pi * phase) + relief * z
     # Lommel-Seeliger reflectance, which keeps the full moon evenly bright up to its limb.
     reflectance = np.clip(2 * np.maximum(incidence, 0) / (np.abs(incidence) + z + 1e-4), 0, 1) ** 0.6
     color = compute_moon_albedo(x, y, z)[..., None] * np.array([1.03, 1.03, 1.02])
-    return create_sprite(mix_colors(parse_hex_color("#223353"), color, reflectance), smoothstep(1.01, 0.98, radius))
+    return create_sprite(color, reflectance * create_moon_mask())
 
 
 def create_star_field(seed: int, star_count: int, galaxy_opacity: float) -> Array:
@@ -91,6 +96,7 @@ def create_glow(core_color: str, outer_color: str, core_radius: float, ray_stren
 def create_celestial_sprites() -> dict[str, Array]:
     return {
         **{f"moon-{index}": create_moon(index / MOON_PHASE_COUNT) for index in range(1, MOON_PHASE_COUNT)},
+        "moon-shadow": create_flat_sprite("#1d2d4b", create_moon_mask()),
         "stars-steady": create_star_field(1, 4200, 0.075),
         "stars-twinkling": create_star_field(2, 700, 0),
         "moon-glow": create_glow("#c9d9f7", "#8fabdf", 0.13, 0),

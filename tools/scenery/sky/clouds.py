@@ -63,7 +63,11 @@ def create_bank(cumuli: list[Array], lighting: CloudLighting) -> Array:
     width, height = BANK_SIZE
     random, haze = np.random.default_rng(5), parse_hex_color(lighting.haze_color)
     premultiplied = np.zeros((height, width, 4), np.float32)
-    for cloud_count, cloud_width, bottom, haze_fraction in [(8, 200, 310, 0.6), (5, 300, 255, 0.42), (3, 420, 200, 0.2)]:
+    for cloud_count, cloud_width, bottom, haze_fraction in [
+        (8, 200, 310, 0.6),
+        (5, 300, 255, 0.42),
+        (3, 420, 200, 0.2),
+    ]:
         for index in range(cloud_count):
             sprite_width = round(cloud_width * random.uniform(0.7, 1.15))
             sprite_height, row = round(sprite_width * 0.36), bottom - random.integers(22)
@@ -103,7 +107,9 @@ def create_deck(light: Array, seed: int, min_opacity: float, max_opacity: float)
     # A fine displacement frays the soft edges of the traced image. It shrinks with distance.
     nearness = 1.25 - rows / height
     shifts = [
-        wrap_columns(7 * nearness * compute_fractal(columns / 1.6, rows / nearness**0.5, 0, 34, 4, seed + axis, 0.62), overlap)
+        wrap_columns(
+            7 * nearness * compute_fractal(columns / 1.6, rows / nearness**0.5, 0, 34, 4, seed + axis, 0.62), overlap
+        )
         for axis in range(2)
     ]
     positions = [np.clip(rows[:, :width] + shifts[0], 0, height - 1), columns[:, :width] + 1.6 * shifts[1]]
@@ -115,7 +121,9 @@ def create_deck(light: Array, seed: int, min_opacity: float, max_opacity: float)
 
 
 def create_cloud_sprites() -> dict[str, Array]:
-    light_maps = {name: load_light_map(f"cumulus-{name}", partial(trace_cumulus, shape)) for name, shape in CUMULI.items()}
+    light_maps = {
+        name: load_light_map(f"cumulus-{name}", partial(trace_cumulus, shape)) for name, shape in CUMULI.items()
+    }
     cirrus_brightness, cirrus_alpha = compute_cirrus(4)
     sprites = {}
     for lighting_name, lighting in LIGHTINGS.items():

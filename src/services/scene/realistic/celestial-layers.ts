@@ -45,7 +45,7 @@ export function buildSunLayers({
   const highSun = getSunHeight(sun);
   const isCornerFree = composition.type === 'full' || !composition.isRtl;
   const glareCenter: Point = [composition.type === 'full' ? 1270 : 1450, crop[1] + 10];
-  const glowCenter: Point = [1380, scenery.skylineY + 420];
+  const glowCenter: Point = [1380, scenery.skylineY + (composition.type === 'full' ? 420 : 580)];
   const glare = isCornerFree ? highSun * interpolate(1, 0.7, weather.cloudCover) : 0;
   const glow = (1 - highSun) * getFraction(sun.level, -0.8, 0.3);
   return [
@@ -64,6 +64,10 @@ function getMoonCenter({ sun, composition, crop }: RealisticContext): Point {
   return [interpolate(980, 1110, progress), interpolate(340, 260, height)];
 }
 
+function getStarOpacity({ sun, weather }: RealisticContext): number {
+  return quantize(getFraction(sun.level, -0.4, -1) * (1 - weather.overcast), 5);
+}
+
 export function buildMoonLayers(context: RealisticContext): Layer[] {
   const { sun, moon, weather } = context;
   if (moon.phase === 0) return [];
@@ -73,6 +77,8 @@ export function buildMoonLayers(context: RealisticContext): Layer[] {
   const center = getMoonCenter(context);
   const discName = `moon-${Math.round(moon.phase * MOON_PHASE_COUNT)}`;
   return [
+    // The sky shows through the unlit part of the disc, but stars must not.
+    buildSpriteLayer('moon-shadow', center, MOON_SIZE, getStarOpacity(context)),
     {
       ...buildSpriteLayer(discName, center, MOON_SIZE, opacity),
       id: 'moon',
@@ -82,8 +88,8 @@ export function buildMoonLayers(context: RealisticContext): Layer[] {
   ].filter(isVisible);
 }
 
-export function buildStarLayers({ sun, weather }: RealisticContext): Layer[] {
-  const opacity = quantize(getFraction(sun.level, -0.4, -1) * (1 - weather.overcast), 5);
+export function buildStarLayers(context: RealisticContext): Layer[] {
+  const opacity = getStarOpacity(context);
   if (opacity === 0) return [];
   const field = { rect: STAR_FIELD_RECT, opacity };
   return [

@@ -85,7 +85,7 @@ function buildCirrusLayers({ sun, weather, scenery, composition }: RealisticCont
   const opacity = CIRRUS_OPACITIES[lighting];
   const band = { spriteName: `cirrus-${lighting}`, opacity };
   const isHeader = composition.type === 'header';
-  const lowY = isHeader ? scenery.skylineY - 20 : 850;
+  const lowY = isHeader ? scenery.skylineY : 850;
   const low = {
     ...band,
     id: 'cirrus-low',
@@ -110,7 +110,7 @@ function buildCirrusLayers({ sun, weather, scenery, composition }: RealisticCont
 function buildBankLayers({ sun, weather, scenery }: RealisticContext): Layer[] {
   if (weather.cloudCover < 0.5) return [];
   const spriteName = `bank-${getCloudLighting(sun)}`;
-  const y = scenery.skylineY - 10;
+  const y = scenery.skylineY;
   const band = {
     id: 'bank',
     spriteName,

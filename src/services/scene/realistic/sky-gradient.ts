@@ -1,6 +1,6 @@
 import { desaturateColor, formatColor, mixColors, parseColor, type Rgb } from '../color';
 import { type Layer, type Palette, SCENE_HEIGHT, SCENE_RECT } from '../scene-format';
-import { getFraction, quantize } from '../scene-math';
+import { getFraction, interpolate, quantize } from '../scene-math';
 import { DAY_LEVEL, NIGHT_LEVEL } from '../sky-position';
 import { getDaylight } from './lighting-blend';
 import type { RealisticContext, Scenery, SkyStop } from './scenery';
@@ -60,9 +60,12 @@ function getClearColor(
   return mixColors(golden, sampleScenerySky(sky.day, y), getFraction(level, 1, DAY_LEVEL));
 }
 
-/** The lightest parts of a deck, which only darkens it. At night the cloud keeps the glow of the horizon. */
+/** The lightest parts of a deck, which only darkens it. At night the cloud keeps some glow of the horizon. */
 function getOvercastColor({ scenery, sun, weather }: RealisticContext, y: number): Rgb {
-  const night = desaturateColor(sampleScenerySky(scenery.sky.night, scenery.horizonY), 0.35);
+  const night = desaturateColor(
+    sampleScenerySky(scenery.sky.night, interpolate(y, scenery.horizonY, 0.65)),
+    0.35,
+  );
   return mixColors(night, sampleScenerySky(scenery.sky.overcast, y), getDaylight(sun, weather));
 }
 

@@ -19,6 +19,8 @@ import { FLASH_COLOR, FLASH_OPACITY, getShadeOpacity, SHADE_COLOR } from './weat
 /** `palette` holds the slots that `layers` draw with. */
 type TextScrim = CaptionScrim & { palette: Palette };
 
+type FogColors = { day: Rgb; night: Rgb };
+
 /** Up to this opacity a filter only makes the sky look richer. A lighter sky gets navy text instead. */
 const MAX_FILTER_OPACITY = 0.52;
 const CAPTION_FILTER_AREA: Rect = [
@@ -29,7 +31,9 @@ const CAPTION_FILTER_AREA: Rect = [
 ];
 /** The most that the glare of the sun lightens the sky behind text. */
 const GLARE_AT_TEXT = 0.06;
-const FOG_COLORS = { day: parseColor('#ccd2d8'), night: parseColor('#45566f') };
+/** The range of colours in the fog images. */
+const THIN_FOG: FogColors = { day: parseColor('#b4bcc5'), night: parseColor('#34445c') };
+const DENSE_FOG: FogColors = { day: parseColor('#ccd2d8'), night: parseColor('#45566f') };
 
 /** The extremes of colour between rows `top` and `bottom`, which separate clouds stay out of. */
 function listBackdrops(
@@ -44,19 +48,17 @@ function listBackdrops(
     return [topColor, mixColors(bottomColor, WHITE, sun.level > NIGHT_LEVEL ? GLARE_AT_TEXT : 0)];
   }
   const deck = getDeck(weather);
-  const fogColor = mixColors(FOG_COLORS.night, FOG_COLORS.day, getDaylight(sun, weather));
+  const daylight = getDaylight(sun, weather);
   const darkest = mixColors(topColor, DECK_COLOR, deck.opacity * deck.maxOpacity);
-  const lightestDeck = mixColors(bottomColor, DECK_COLOR, deck.opacity * deck.minOpacity);
-  const lightest = mixColors(lightestDeck, fogColor, getFogDensity(weather));
+  const lightest = mixColors(bottomColor, DECK_COLOR, deck.opacity * deck.minOpacity);
+  const addFog = (color: Rgb, fog: FogColors): Rgb =>
+    mixColors(color, mixColors(fog.night, fog.day, daylight), getFogDensity(weather));
   const shadeOpacity = getShadeOpacity(context);
-  return [
-    mixColors(darkest, SHADE_COLOR, shadeOpacity),
-    mixColors(
-      mixColors(lightest, SHADE_COLOR, shadeOpacity),
-      FLASH_COLOR,
-      weather.hasThunder ? FLASH_OPACITY : 0,
-    ),
-  ];
+  const backdrops = [darkest, lightest, addFog(darkest, THIN_FOG), addFog(lightest, DENSE_FOG)].map(
+    (color) => mixColors(color, SHADE_COLOR, shadeOpacity),
+  );
+  if (!weather.hasThunder) return backdrops;
+  return [...backdrops, ...backdrops.map((color) => mixColors(color, FLASH_COLOR, FLASH_OPACITY))];
 }
 
 /** A graduated filter that gives white text its contrast in the text area of `area`. */
