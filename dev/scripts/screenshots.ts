@@ -25,4 +25,5 @@ runScript(() => {
     },
   });
   console.log('The screenshots are in output/screenshots.');
+  if (positionals.length === 0) runCommand('npm', ['run', '--silent', 'scenes:sheet']);
 });
