@@ -8,10 +8,13 @@ import { reportSaveFailure, showToast } from '@/stores/toast-store';
 import { useIsWallpaperActive } from '@/stores/wallpaper-store';
 
 import { useFormatter } from './use-formatter';
+import { useVerification } from './use-verification';
 
 export function useUpgradePrompt(): UpgradePrompt | null {
   const { t } = useFormatter();
-  return describeUpgradePrompt(useEntitlement(), useIsWallpaperActive(), t);
+  const entitlement = useEntitlement();
+  useVerification(entitlement.status === 'expired' && entitlement.reason === 'unverified');
+  return describeUpgradePrompt(entitlement, useIsWallpaperActive(), t);
 }
 
 /** Says once, on the calling screen, that Plus has ended. */

@@ -12,6 +12,12 @@ import { renderFrameHtml } from './frame-html';
 const OUTPUT_DIRECTORY = 'assets/scenes/story-thumbnails';
 /** The size of the Realistic thumbnails. */
 const VIEWPORT = { width: 360, height: 480 };
+/** Different light tells the scenes apart at thumbnail size. The others show noon. */
+const SAMPLE_NAMES: Record<string, string> = {
+  'city-rooftops': 'twilight',
+  'desert-oasis': 'dusk',
+  'forest-cabin': 'frost',
+};
 
 async function exportThumbnails(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -24,7 +30,8 @@ async function exportThumbnails(): Promise<void> {
     // Playwright's own screenshots are PNG or JPEG.
     const session = await page.context().newCDPSession(page);
     for (const scene of listScenes('story')) {
-      const frame = buildSampleFrame(scene, 'noon', { type: 'full', captionPosition: null });
+      const sampleName = SAMPLE_NAMES[scene.id] ?? 'noon';
+      const frame = buildSampleFrame(scene, sampleName, { type: 'full', captionPosition: null });
       await page.setContent(`<body style="margin:0">${renderFrameHtml(frame, VIEWPORT)}`);
       const { data } = await session.send('Page.captureScreenshot', {
         format: 'webp',

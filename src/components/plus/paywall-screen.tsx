@@ -8,6 +8,7 @@ import { goBack } from '@/components/layout/navigation';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScenePicker } from '@/components/wallpaper/scene-picker';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useVerification } from '@/hooks/use-verification';
 import { getChosenScene } from '@/services/wallpaper/wallpaper-scene';
 import { useEntitlement } from '@/stores/entitlement-store';
 import { changeWallpaperSettings, useWallpaperStore } from '@/stores/wallpaper-store';
@@ -17,7 +18,7 @@ import { PaywallOffer } from './paywall-offer';
 import { PaywallSuccess } from './paywall-success';
 import { PlusBenefits } from './plus-benefits';
 
-const SCENE_HEIGHT_FRACTION = 0.42;
+const SCENE_HEIGHT_FRACTION = 0.45;
 /** The scene continues behind the rounded corners of the panel. */
 const PANEL_OVERLAP = 24;
 
@@ -29,6 +30,8 @@ export function PaywallScreen(): ReactElement {
   const { status } = useEntitlement();
   // A user who comes here during the preview sees the offer.
   const [isJustUnlocked, setIsJustUnlocked] = useState(false);
+  // The store may know of a subscription or a used preview that this device does not.
+  useVerification(true);
 
   return (
     <View testID="paywall" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>

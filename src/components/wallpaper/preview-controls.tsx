@@ -1,8 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import AlignCenter from 'lucide-react-native/icons/align-vertical-justify-center';
-import AlignBottom from 'lucide-react-native/icons/align-vertical-justify-end';
-import AlignTop from 'lucide-react-native/icons/align-vertical-justify-start';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, useState, type ReactElement } from 'react';
@@ -21,8 +18,7 @@ import { usePlaces } from '@/stores/places-store';
 import { changeWallpaperSettings, useWallpaperStore } from '@/stores/wallpaper-store';
 
 import { SideButton } from './side-button';
-
-const POSITION_ICONS = { top: AlignTop, center: AlignCenter, bottom: AlignBottom };
+import { TextPositionIcon } from './text-position-icon';
 
 export const TextPositionControl = memo(function TextPositionControl(): ReactElement {
   const { t } = useFormatter();
@@ -39,7 +35,7 @@ export const TextPositionControl = memo(function TextPositionControl(): ReactEle
           role="radio"
           aria-checked={textPosition === selectedPosition}
           isSelected={textPosition === selectedPosition}
-          icon={POSITION_ICONS[textPosition]}
+          renderIcon={(color) => <TextPositionIcon position={textPosition} color={color} />}
           label={t(`wallpaper.positions.${textPosition}`)}
           testID={`text-position-${textPosition}`}
           onPress={() => {
@@ -61,7 +57,7 @@ export const PlaceButton = memo(function PlaceButton({ place }: { place: Place }
   return (
     <>
       <SideButton
-        icon={MapPin}
+        renderIcon={(color) => <MapPin size={20} color={color} />}
         label={placeName}
         aria-label={t('wallpaper.placeLabel', { place: placeName })}
         onPress={() => setIsOpen(true)}
@@ -90,7 +86,7 @@ export function PlusButton(): ReactElement {
   const statusLabel = t(entitlement.isUnlocked ? 'plus.status.plus' : 'plus.status.free');
   return (
     <SideButton
-      icon={Sparkles}
+      renderIcon={(color) => <Sparkles size={20} color={color} />}
       label={
         entitlement.status === 'preview'
           ? describeTimeLeft(entitlement.lapsesAt - now, t)

@@ -13,7 +13,7 @@ import { PlaceButton, PlusButton, TextPositionControl } from './preview-controls
 import { SideButton } from './side-button';
 
 /** The height of everything else on the tab, which the phone leaves free when it can. */
-const CONTROLS_HEIGHT = 456;
+const CONTROLS_HEIGHT = 460;
 const MIN_PHONE_HEIGHT = 270;
 const PHONE_ASPECT_RATIO = 0.49;
 const MAX_PHONE_WIDTH_FRACTION = 0.55;
@@ -40,7 +40,11 @@ export function PreviewStage({ place, frame, slider }: PreviewStageProps): React
   return (
     <View className="flex-row pt-1 pb-3.5">
       <View className="flex-1 justify-evenly">
-        <SideButton icon={Maximize} label={t('wallpaper.fullScreen')} onPress={openFullScreen} />
+        <SideButton
+          renderIcon={(color) => <Maximize size={20} color={color} />}
+          label={t('wallpaper.fullScreen')}
+          onPress={openFullScreen}
+        />
         <PlaceButton place={place} />
         <PlusButton />
       </View>

@@ -25,7 +25,7 @@ export function getSceneThumbnail({ id, style }: Scene): number {
 export function SceneThumbnail({ scene }: { scene: Scene }): ReactElement {
   return (
     <Image
-      accessible={false}
+      aria-hidden
       source={getSceneThumbnail(scene)}
       contentFit="cover"
       style={StyleSheet.absoluteFill}

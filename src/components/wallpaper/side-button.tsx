@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
@@ -9,14 +8,14 @@ import { mergeClasses } from '@/lib/class-names';
 const SELECTED_ICON_COLOR = '#111a26';
 
 interface SideButtonProps extends Omit<PressableProps, 'children'> {
-  icon: LucideIcon;
+  renderIcon: (color: string) => ReactElement;
   label: string;
   isSelected?: boolean;
 }
 
 /** A round, labelled button on the sky beside the preview. */
 export function SideButton(props: SideButtonProps): ReactElement {
-  const { icon: Glyph, label, isSelected = false, ...pressableProps } = props;
+  const { renderIcon, label, isSelected = false, ...pressableProps } = props;
   return (
     <Pressable
       role="button"
@@ -30,7 +29,7 @@ export function SideButton(props: SideButtonProps): ReactElement {
           isSelected ? 'bg-white' : 'bg-white/15',
         )}
       >
-        <Glyph size={20} color={isSelected ? SELECTED_ICON_COLOR : 'white'} />
+        {renderIcon(isSelected ? SELECTED_ICON_COLOR : 'white')}
       </View>
       <SceneText
         numberOfLines={2}

@@ -19,17 +19,24 @@ export type BillingOutcome =
   | 'purchaseFailed'
   | 'restoreFailed';
 
-/** Instants count by the minute, so that a write which triggers a verification causes no loop. */
+/** Instants count by the minute, since each write makes the wallpaper publish again. */
 function serializeRecord(record: EntitlementRecord): string {
   return JSON.stringify(record, (_key, value: unknown) =>
     typeof value === 'number' ? Math.floor(value / MINUTE_MS) : value,
   );
 }
 
-/** Asks the store for the status. If it is unreachable, the last status stays for the grace period. */
-export async function verifyEntitlement({ billing, clock }: BillingServices): Promise<void> {
+/**
+ * Asks the store for the status. If it is unreachable, the last status stays for the grace period.
+ * Writes nothing once `signal` is aborted.
+ */
+export async function verifyEntitlement(
+  { billing, clock }: BillingServices,
+  signal?: AbortSignal,
+): Promise<void> {
   const status = await withTimeout(billing.verify(), STORE_TIMEOUT_MS).catch(() => null);
   await entitlementRepo.update((current) => {
+    if (signal?.aborted) return current;
     const now = clock.getNow();
     const record = status ? applyStoreStatus(current, status, now) : applyClock(current, now);
     return serializeRecord(record) === serializeRecord(current) ? current : record;

@@ -29,7 +29,7 @@ export type Entitlement = { isPreviewUsed: boolean; isPending: boolean } & (
 export function applyClock(record: EntitlementRecord, now: number): EntitlementRecord {
   const rollbackMs = Math.max(0, (record.lastSeenAt ?? now) - now);
   const shiftInstant = (instant: number | null): number | null =>
-    instant === null ? null : Math.min(instant - rollbackMs, now);
+    instant === null ? null : instant - rollbackMs;
   return {
     ...record,
     previewStartedAt: shiftInstant(record.previewStartedAt),
@@ -48,12 +48,15 @@ export function applyStoreStatus(
     record.purchasedAt !== null && Math.abs(now - record.purchasedAt) < PURCHASE_LAG_MS;
   const isSubscribed = status.isSubscribed || isJustPurchased;
   const current = applyClock(record, now);
+  // The App Store dates the preview by its own clock, which can be ahead of the device's.
+  const storeStartedAt =
+    status.previewStartedAt === null ? null : Math.min(status.previewStartedAt, now);
   return {
     ...current,
     isSubscribed,
     plusExpiresAt: status.plusExpiresAt,
     isPending: status.isPending,
-    previewStartedAt: current.previewStartedAt ?? status.previewStartedAt,
+    previewStartedAt: current.previewStartedAt ?? storeStartedAt,
     lastVerifiedAt: now,
     wasSubscribed: record.wasSubscribed || isSubscribed,
     isUpgradeToastShown: record.isUpgradeToastShown && !isSubscribed,

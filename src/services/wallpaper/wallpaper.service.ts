@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { createFormatter } from '@/lib/formatter';
+import { runIfChanged } from '@/lib/run-if-changed';
 import { getEntitlement } from '@/services/billing/entitlement';
 import { entitlementRepo } from '@/services/billing/entitlement.repo';
 import { forecastRepo } from '@/services/forecast/forecast.repo';
@@ -21,18 +22,6 @@ const CLEARED_KEY = 'cleared';
 
 /** Keeps an older timeline from replacing a newer one. */
 const withPublishLock = pLimit(1);
-/** The inputs of each host's present timeline. A new process publishes once regardless. */
-const publishedKeys = new WeakMap<LiveWallpaperHost, string>();
-
-async function runIfChanged(
-  host: LiveWallpaperHost,
-  key: string,
-  action: () => Promise<void>,
-): Promise<void> {
-  if (publishedKeys.get(host) === key) return;
-  await action();
-  publishedKeys.set(host, key);
-}
 
 async function publishTimeline(host: LiveWallpaperHost, now: number): Promise<void> {
   const choices = await wallpaperSettingsRepo.read();
