@@ -25,7 +25,7 @@ const CUMULI: readonly Cumulus[] = [
   { shape: 'tall',   width: 860,  y: { open: 920, aroundCaption: 920,  header: null }, speed: 0.4, phase: 0.64, minCover: 0.5 },
   { shape: 'broad',  width: 760,  y: { open: 800, aroundCaption: 860,  header: 470 },  speed: 0.5, phase: 0.3,  minCover: 0.5 },
   { shape: 'flat',   width: 1000, y: { open: 430, aroundCaption: 90,   header: null }, speed: 0.7, phase: 0.36, minCover: 0.5 },
-  { shape: 'ragged', width: 1200, y: { open: 40,  aroundCaption: -130, header: 130 },  speed: 0.9, phase: 0.62, minCover: 0.75 },
+  { shape: 'ragged', width: 1000, y: { open: 40,  aroundCaption: -80,  header: 130 },  speed: 0.9, phase: 0.62, minCover: 0.75 },
 ];
 
 /** A low sun makes cirrus stand out. */

@@ -19,7 +19,7 @@ const SNOW_TINT_SOURCE: GradientSource = {
   stops: [
     { offset: 0, slot: 'sky-horizon', opacity: 0 },
     { offset: 0.15, slot: 'sky-horizon', opacity: 1 },
-    { offset: 1, slot: 'sky-horizon', opacity: 0.8 },
+    { offset: 1, slot: 'sky-horizon', opacity: 0.2 },
   ],
 };
 
