@@ -8,7 +8,7 @@ from scenery.kernels import compute_fractal
 from scenery.tone import parse_hex_color
 from sky.sprites import create_flat_sprite, create_grid, create_sprite
 
-MOON_SIZE, MOON_PHASE_COUNT = 144, 24
+MOON_SIZE, MOON_PHASE_COUNT = 120, 24
 MOON_MARGIN = 1.04  # The width of the sprite in diameters of the disc.
 GLOW_SIZE = 320
 STAR_FIELD_SIZE = (1080, 1125)
