@@ -7,12 +7,13 @@ import type { Forecast } from '@/services/forecast/forecast';
 import { getConditionsAt } from '@/services/forecast/forecast-rows';
 import { isStale } from '@/services/forecast/freshness';
 import { describeUpdateTime } from '@/services/forecast/update-time';
-import { getWeatherIconId } from '@/services/forecast/weather-code';
+import { describeCondition, getWeatherIconId } from '@/services/forecast/weather-code';
 
 export interface PlaceSummary {
   /** The local time, or the time of the last update once the forecast is stale. */
   time: string;
   temperature: string;
+  condition: string;
   weatherIconId: WeatherIconId;
   verdict: string;
   verdictIconId: VerdictIconId;
@@ -26,6 +27,7 @@ export function describePlace(forecast: Forecast, now: number, formatter: Format
       ? describeUpdateTime(forecast, now, formatter)
       : formatter.formatTime(now, forecast.utcOffsets),
     temperature: formatter.formatTemperature(conditions?.temperature ?? null),
+    condition: describeCondition(conditions?.weatherCode ?? null, formatter),
     weatherIconId: getWeatherIconId(conditions?.weatherCode ?? null, conditions?.isDay ?? true),
     verdict: describeHeadline(umbrella, formatter),
     verdictIconId: getVerdictIconId(umbrella),

@@ -7,7 +7,7 @@ export const places: Translation<'places'> = {
   hint: 'اسحب المقبض لإعادة الترتيب. مرّر المكان جانبًا لحذفه.',
   singleHint: 'أضف الأماكن التي تسافر إليها، ثم مرّر بينها في «اليوم».',
   noForecast: 'لا توقعات بعد',
-  rowLabel: '{{name}}، {{time}}، {{temperature}}. {{verdict}}',
+  rowLabel: '{{name}}، {{time}}، {{condition}}، {{temperature}}. {{verdict}}',
   moveUp: 'نقل لأعلى',
   moveDown: 'نقل لأسفل',
   delete: 'حذف',

@@ -7,7 +7,7 @@ export const places: Translation<'places'> = {
   hint: 'Zum Sortieren am Griff ziehen. Zum Löschen wischen.',
   singleHint: 'Füge weitere Orte hinzu und wische unter „Heute“ zwischen ihnen.',
   noForecast: 'Noch keine Prognose',
-  rowLabel: '{{name}}, {{time}}, {{temperature}}. {{verdict}}',
+  rowLabel: '{{name}}, {{time}}, {{condition}}, {{temperature}}. {{verdict}}',
   moveUp: 'Nach oben',
   moveDown: 'Nach unten',
   delete: 'Löschen',

@@ -5,7 +5,7 @@ export const places = {
   hint: 'Drag the handle to reorder. Swipe a place to delete it.',
   singleHint: 'Add the places you travel to, then swipe between them on Today.',
   noForecast: 'No forecast yet',
-  rowLabel: '{{name}}, {{time}}, {{temperature}}. {{verdict}}',
+  rowLabel: '{{name}}, {{time}}, {{condition}}, {{temperature}}. {{verdict}}',
   moveUp: 'Move up',
   moveDown: 'Move down',
   delete: 'Delete',
