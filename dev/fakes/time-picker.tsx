@@ -26,7 +26,13 @@ export function BrowserTimePicker(props: TimePickerProps): ReactElement {
           onChange={({ target }) => {
             if (target.value !== '') onChange(target.valueAsNumber / MINUTE_MS);
           }}
-          style={{ ...colors, padding: 20, borderRadius: 12, font: '32px system-ui' }}
+          style={{
+            ...colors,
+            colorScheme: 'light dark',
+            padding: 20,
+            borderRadius: 12,
+            font: '32px system-ui',
+          }}
         />
       )}
     />

@@ -78,6 +78,10 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+async function hasPermission(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
 let tapListener: ((placeId: string) => void) | null = null;
 /** Notifee reports one tap both as an event and as the initial notification. */
 const tappedIds = new Set<string>();
@@ -97,9 +101,11 @@ function handleEvent({ type, detail }: Event): void {
 notifee.onBackgroundEvent(async (event) => handleEvent(event));
 
 export const deviceNotifications: NotificationHost = {
-  hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+  hasPermission,
 
-  requestPermission: async () => isAuthorized(await notifee.requestPermission({ badge: false })),
+  // Asking again can pause Android's activity, which would count as a return to the foreground.
+  requestPermission: async () =>
+    (await hasPermission()) || isAuthorized(await notifee.requestPermission({ badge: false })),
 
   openSystemSettings: () =>
     isAndroid ? notifee.openNotificationSettings() : Linking.openSettings(),

@@ -1,3 +1,4 @@
+import { useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -39,9 +40,13 @@ function watchRecords(queue: RefreshQueue): (() => void)[] {
 /** Runs the background refresh on launch, on return to the foreground and after a change. */
 export function useBackgroundRefresh(): void {
   const services = useServices();
+  const navigation = useNavigationContainerRef();
   useEffect(() => {
     const queue = createRefreshQueue((scope) => void runRefresh(services, scope));
-    const unsubscribers = watchRecords(queue);
+    const unsubscribers = [
+      ...watchRecords(queue),
+      navigation.addListener('state', () => queue.postpone()),
+    ];
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') queue.request('verify');
       // Timers stop in the background, and the user may be about to look at the widget.
@@ -53,5 +58,5 @@ export function useBackgroundRefresh(): void {
       appState.remove();
       queue.flush();
     };
-  }, [services]);
+  }, [services, navigation]);
 }

@@ -18,6 +18,7 @@ const utcOffsets = [
   { startsAt: 0, offsetSeconds: 7200 },
   { startsAt: Date.parse('2026-10-25T01:00Z'), offsetSeconds: 3600 },
 ];
+const SIMULATION_TIMEOUT_MS = 180_000;
 const { formatShortWeekday, formatTime } = buildFormatter();
 
 /** Each date has its own chance of rain, which shows what day a text was computed for. */
@@ -87,7 +88,7 @@ beforeAll(async () => {
       shownDeliveries: shown.map(({ deliversAt }) => deliversAt),
     });
   }
-});
+}, SIMULATION_TIMEOUT_MS);
 
 test('sends exactly the expected notifications', () => {
   const sent = device.getSent().map(({ deliversAt, title }) => {

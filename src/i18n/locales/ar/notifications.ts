@@ -41,11 +41,11 @@ export const notifications: Translation<'notifications'> = {
     morning: { label: 'إشعار الصباح', description: 'نصيحة المظلة لمكانك الأول' },
     time: 'الوقت',
     saveTime: 'حفظ',
-    preview: 'إشعارك القادم حسب التوقعات الحالية',
+    preview: 'معاينة',
     noPreview: 'تظهر المعاينة بعد تحميل التوقعات.',
     alertsTitle: 'تنبيهات الطقس',
     alertsFooter:
-      'لكل أماكنك، مرة واحدة يوميًا على الأكثر لكل تنبيه. لا يصلك شيء بين {{start}} و{{end}}.',
+      'لكل أماكنك، مرة واحدة يوميًا على الأكثر لكل تنبيه. لا يصلك تنبيه بين {{start}} و{{end}}.',
     heat: { label: 'الحر', description: 'عظمى تبلغ {{value}} أو أكثر' },
     uv: { label: 'الشمس القوية', description: 'مؤشر الأشعة فوق البنفسجية {{value}} أو أكثر' },
     wind: { label: 'الرياح القوية', description: 'بسرعة {{value}} أو أكثر' },

@@ -36,7 +36,7 @@ export const notifications: Translation<'notifications'> = {
     body: 'Erfahre täglich um {{time}}, ob du einen Schirm brauchst und was du anziehst.',
     accept: 'Einschalten',
     decline: 'Nein danke',
-    accepted: 'Auf {{time}} gestellt. Die Uhrzeit änderst du in den Einstellungen.',
+    accepted: 'Auf {{time}} gestellt. Die Uhrzeit änderst du in den Optionen.',
   },
   denied: {
     title: 'Mitteilungen sind blockiert',
@@ -47,11 +47,11 @@ export const notifications: Translation<'notifications'> = {
     morning: { label: 'Morgenmitteilung', description: 'Der Schirmtipp für deinen ersten Ort' },
     time: 'Uhrzeit',
     saveTime: 'Speichern',
-    preview: 'Deine nächste, nach jetzigem Stand',
+    preview: 'Vorschau',
     noPreview: 'Die Vorschau erscheint, sobald die Vorhersage geladen ist.',
     alertsTitle: 'Wetterhinweise',
     alertsFooter:
-      'Für alle deine Orte, jeweils höchstens einmal am Tag. Zwischen {{start}} und {{end}} kommt nichts.',
+      'Für alle deine Orte, jeweils höchstens einmal am Tag. Zwischen {{start}} und {{end}} kommt kein Hinweis.',
     heat: { label: 'Hitze', description: 'Höchstwert ab {{value}}' },
     uv: { label: 'Starke Sonne', description: 'UV-Index ab {{value}}' },
     wind: { label: 'Starker Wind', description: 'Ab {{value}}' },

@@ -46,11 +46,11 @@ export const notifications = {
     },
     time: 'Time',
     saveTime: 'Save',
-    preview: 'Your next one, as things stand',
+    preview: 'Preview',
     noPreview: 'The preview appears once the forecast has loaded.',
     alertsTitle: 'Weather alerts',
     alertsFooter:
-      'For all your places, at most once a day each. Nothing arrives between {{start}} and {{end}}.',
+      'For all your places, at most once a day each. No alert arrives between {{start}} and {{end}}.',
     heat: { label: 'Heat', description: 'A high of {{value}} or more' },
     uv: { label: 'Strong sun', description: 'A UV index of {{value}} or more' },
     wind: { label: 'Strong wind', description: '{{value}} or more' },
