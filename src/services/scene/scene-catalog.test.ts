@@ -57,6 +57,16 @@ describe.each(SCENES)('$id', (scene) => {
     expect(Math.max(...frames.map(getBitmapMegabytes))).toBeLessThanOrEqual(64);
   });
 
+  // Android holds two frames during a change, and can shrink SVG layers but not images.
+  it('needs at most 32 MB of images in any frame', () => {
+    const imageFrames = frames.map((frame) => ({
+      ...frame,
+      layers: frame.layers.filter(({ source }) => source.type === 'image'),
+    }));
+
+    expect(Math.max(...imageFrames.map(getBitmapMegabytes))).toBeLessThanOrEqual(32);
+  });
+
   it('has at most 150 palette slots', () => {
     expect(
       Math.max(...frames.map(({ palette }) => Object.keys(palette).length)),
