@@ -6,7 +6,7 @@ from scenery.arrays import Array, Color, mix_colors, shade_color
 from scenery.model import Mesh
 from scenery.triangles import Triangles, create_foliage_mesh, create_leaves, create_tubes
 
-STRAW_COLORS = ((0.2, 0.15, 0.06), (0.42, 0.33, 0.16))
+STRAW_COLORS = ((0.14, 0.105, 0.055), (0.34, 0.26, 0.16))
 LUPINE_LEAF_COLOR = (0.055, 0.115, 0.04)
 
 

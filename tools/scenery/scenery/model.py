@@ -10,7 +10,7 @@ CANVAS_WIDTH, CANVAS_HEIGHT = 1440, 2400
 OPEN_SKY_HEIGHT = 1080  # Canvas rows above this are not rendered.
 RENDER_HEIGHT = CANVAS_HEIGHT - OPEN_SKY_HEIGHT
 
-MaterialName: TypeAlias = Literal["matte", "foliage", "rock", "window"]
+MaterialName: TypeAlias = Literal["matte", "foliage", "rock", "weathered", "window"]
 Season: TypeAlias = Literal["all", "summer", "winter"]
 
 

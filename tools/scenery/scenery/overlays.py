@@ -39,7 +39,7 @@ def compute_fog_opacity(depth: Array, camera: Camera, fog: Mist) -> Array:
         density = (banks + 0.1 * np.exp(1.5 * noise)) / fog.visibility
         optical_depth += resize_array(density, width, height) * np.clip(depth - start, 0, thickness)
     top_fade = smoothstep(FOG_TOP, OPEN_SKY_HEIGHT + 150, np.linspace(FOG_TOP, CANVAS_HEIGHT, height))[:, None]
-    return resize_array(0.94 * (1 - 0.92 * np.exp(-optical_depth)) * top_fade, *FOG_SIZE)
+    return resize_array(0.94 * (1 - 0.88 * np.exp(-optical_depth)) * top_fade, *FOG_SIZE)
 
 
 def create_fog_images(depth: Array, camera: Camera, fog: Mist) -> dict[str, Array]:

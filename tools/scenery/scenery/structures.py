@@ -18,7 +18,7 @@ def create_loft(
     offset: Point = (0, 0, 0),
     *,
     is_roof: bool = False,
-    material: MaterialName = "matte",
+    material: MaterialName = "weathered",
     outline: Array = RECTANGLE,
 ) -> Mesh:
     """Joins horizontal copies of outline into a surface. A roof is white in winter."""
@@ -47,7 +47,7 @@ def build_house(length: float, width: float, wall_height: float, color: Color, r
 
 
 def build_chapel() -> list[Mesh]:
-    shingle_color, offset = (0.1, 0.06, 0.045), (-7.5, 0, 0)
+    shingle_color, offset = (0.075, 0.052, 0.042), (-7.5, 0, 0)
     tower = create_loft([(1.9, 1.9, -3), (1.9, 1.9, 14)], WHITEWASH_COLOR, offset)
     spire = create_loft([(2.3, 2.3, 13.9), (1.4, 1.4, 15.6), (0, 0, 24)], shingle_color, offset)
     belfry = [create_window(x, y, 1.6, (-7.5, 0, 11)) for x, y in [(0.4, 1.93), (1.93, 0.4)]]
@@ -58,7 +58,7 @@ def build_pagoda() -> list[Mesh]:
     angles = np.linspace(0, 2 * np.pi, 9)
     octagon = np.column_stack([np.cos(angles), np.sin(angles)])
     storey_count, storey_height = 5, 4.2
-    meshes = [create_loft([(5.5, 5.5, -12), (5, 5, 0), (0, 0, 0)], (0.2, 0.19, 0.17), outline=octagon)]
+    meshes = [create_loft([(5.5, 5.5, -12), (5, 5, 0), (0, 0, 0)], (0.13, 0.125, 0.11), outline=octagon)]
     for storey in range(storey_count):
         radius, offset = 3.7 - 0.4 * storey, (0, 0, storey * storey_height)
         roof = [
@@ -67,7 +67,7 @@ def build_pagoda() -> list[Mesh]:
         ]
         meshes += [
             create_loft(
-                [(radius, radius, 0), (radius, radius, storey_height)], (0.26, 0.07, 0.04), offset, outline=octagon
+                [(radius, radius, 0), (radius, radius, storey_height)], (0.17, 0.055, 0.035), offset, outline=octagon
             ),
             create_loft(roof, SLATE_COLOR, offset, is_roof=True, outline=octagon),
             create_window(0.45, radius, 1.5, (0, 0, offset[2] + 0.9)),

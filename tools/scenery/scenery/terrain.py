@@ -51,7 +51,7 @@ class Ground:
         """
         visible_heights = np.diff(self.occlusion, axis=0, prepend=self.occlusion[:1]) * self.is_above_water
         coverage = ndimage.gaussian_filter1d(np.percentile(visible_heights, 97, axis=1), 12)
-        weight = (coverage + 0.2 * coverage.mean()) * np.where(self.distances < FOREGROUND_RANGE, foreground_weight, 1)
+        weight = (coverage + 0.3 * coverage.mean()) * np.where(self.distances < FOREGROUND_RANGE, foreground_weight, 1)
         cumulative = np.cumsum(weight)
         row_targets = np.linspace(cumulative[0], cumulative[-1], round(ROW_COUNT * detail))
         margin = self.half_width_tangent + np.geomspace(0.001 / detail, 1.6, round(70 * detail))

@@ -10,6 +10,7 @@ from scenery.model import Mesh
 from scenery.triangles import Triangles, create_foliage_mesh, create_leaves, create_tubes
 
 SPRUCE_COLORS = ((0.03, 0.05, 0.022), (0.095, 0.135, 0.045))
+TRUNK_NODE_COUNT = 5
 BARK_COLOR = (0.075, 0.06, 0.048)
 
 
@@ -75,12 +76,14 @@ FAR_CROWN = Crown(radius=0.34, twig_count=60, leaves_per_twig=26, leaf_size=0.04
 
 def grow_branches(random: np.random.Generator, tips: Array, fork_height: float) -> tuple[Array, Array]:
     """Joins each tip to a near node that is closer to the root. Returns the nodes and their parent indices."""
-    fork = np.array([*random.normal(0, 0.015, 2), fork_height])
-    nodes, parents, path_lengths = [np.array([0, 0, -0.05]), fork], [0, 0], [0.0, 0.0]
+    bends = np.cumsum(random.normal(0, 0.009, (TRUNK_NODE_COUNT, 2)), axis=0)
+    nodes = list(np.column_stack([bends, np.linspace(-0.05, fork_height, TRUNK_NODE_COUNT)]))
+    fork_index, fork = TRUNK_NODE_COUNT - 1, nodes[-1]
+    parents, path_lengths = [0, *range(fork_index)], [0.0] * TRUNK_NODE_COUNT
     for tip in tips[np.argsort(np.linalg.norm(tips - fork, axis=1))]:
-        distances = np.linalg.norm(np.array(nodes[1:]) - tip, axis=1)
-        parent = 1 + int(np.argmin(distances + 0.5 * np.array(path_lengths[1:])))
-        start, length = nodes[parent], distances[parent - 1]
+        distances = np.linalg.norm(np.array(nodes[fork_index:]) - tip, axis=1)
+        parent = fork_index + int(np.argmin(distances + 0.5 * np.array(path_lengths[fork_index:])))
+        start, length = nodes[parent], distances[parent - fork_index]
         for fraction in (1 / 3, 2 / 3, 1):
             nodes.append(start + fraction * (tip - start) + random.normal(0, 0.055 * length, 3))
             parents.append(parent)

@@ -9,7 +9,7 @@ from scenery.model import Mesh
 from scenery.terrain import SNOW_COLOR
 from scenery.tone import scale_saturation
 
-TUBE_SIDE_COUNT = 5
+TUBE_SIDE_COUNT = 7
 
 
 @dataclass(frozen=True)

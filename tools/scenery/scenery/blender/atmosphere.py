@@ -70,4 +70,5 @@ def add_atmosphere(graph: NodeGraph, shader: Socket, scene: Scene, lighting: Lig
     if scene.mist is None:
         return shader
     mist = add_opacity(graph, graph.add_product(distance, add_mist_density(graph, scene.mist, scene.camera.height)))
-    return add_veil(graph, shader, compute_radiance(lighting.mist_color), mist)
+    billows = graph.add_range(graph.add_noise(2 / scene.mist.patch_size, 4, 0.55), (0.35, 0.7), (0, 0.5))
+    return add_veil(graph, shader, graph.add_mix(billows, compute_radiance(lighting.mist_color), near_color), mist)

@@ -29,6 +29,7 @@ def add_water_absorption(graph: NodeGraph, color: Socket, water: Water | None) -
 
 def build_matte_shader(graph: NodeGraph, scene: Scene, lighting: Lighting) -> Socket:
     color = add_water_absorption(graph, add_albedo(graph, lighting), scene.water)
+    color = graph.add_tint(color, (0.82, 0.82, 0.82), lighting.wetness)
     return graph.add_node("BsdfDiffuse", {"Color": color, "Roughness": 0.4})[0]
 
 
@@ -40,7 +41,7 @@ def build_foliage_shader(graph: NodeGraph, scene: Scene, lighting: Lighting) -> 
         )
         tint = graph.add_mix(graph.add_range(variation, (0.45, 1.1)), (0.7, 0.8, 0.95), (1.55, 1.4, 1.05))
         color = graph.add_tint(color, tint)
-    transmitted = graph.add_tint(color, (0.12, 0.12, 0.12) if lighting.is_winter else (0.6, 0.6, 0.4))
+    transmitted = graph.add_tint(color, (0.12, 0.12, 0.12) if lighting.is_winter else (0.55, 0.55, 0.42))
     diffuse, translucent = (
         graph.add_node("BsdfDiffuse", {0: color})[0],
         graph.add_node("BsdfTranslucent", {0: transmitted})[0],
@@ -74,6 +75,11 @@ def build_rock_shader(graph: NodeGraph, scene: Scene, lighting: Lighting) -> Soc
         graph.add_node("BsdfDiffuse", {"Color": color, "Normal": normal})[0],
         graph.add_node("BsdfGlossy", {"Color": (1, 1, 1), "Roughness": 0.35, "Normal": normal})[0],
     )
+
+
+def build_weathered_shader(graph: NodeGraph, scene: Scene, lighting: Lighting) -> Socket:
+    stains = graph.add_range(graph.add_noise((0.9, 0.9, 0.35), 4, 0.75), (0.3, 0.7), (0.55, 1.2))
+    return graph.add_node("BsdfDiffuse", {0: graph.add_tint(add_albedo(graph, lighting), stains)})[0]
 
 
 def build_window_shader(graph: NodeGraph, scene: Scene, lighting: Lighting) -> Socket:
@@ -123,6 +129,7 @@ SURFACE_SHADERS = {
     "matte": build_matte_shader,
     "foliage": build_foliage_shader,
     "rock": build_rock_shader,
+    "weathered": build_weathered_shader,
     "window": build_window_shader,
 }
 MATERIAL_NAMES = [*SURFACE_SHADERS, "water", "cloud_shadow"]

@@ -41,7 +41,9 @@ STYLE = MountainStyle(
     forest_floor_color=(0.1, 0.055, 0.018),
     snow_height=1150,
     joint_elongation=5,
-    fracture_depth=1.2,
+    fracture_depth=1.15,
+    bedding_strength=0.55,
+    streak_strength=0.35,
 )
 LEAF_COLORS = [
     ((0.07, 0.09, 0.028), (0.19, 0.17, 0.035)),
@@ -73,7 +75,7 @@ def compute_meadow_cover(x: Array, y: Array) -> Array:
 
 
 def compute_density(field: Heightfield, x: Array, y: Array, z: Array) -> Array:
-    density = compute_forest_density(field, x, y, z, 470) * (1 - 0.99 * compute_meadow_cover(x, y))
+    density = compute_forest_density(field, x, y, z, 470) * (1 - compute_meadow_cover(x, y))
     return density * smoothstep(5, 11, compute_river_distance(x, y))
 
 
@@ -110,13 +112,17 @@ def build_scene(detail: float) -> Scene:
     surface = MountainSurface(ground.build_points(detail), field, STYLE, CAMERA)
     x, y, z, grain = surface.x, surface.y, surface.z, surface.grain
     surface.paint_forest_floor(compute_density(field, x, y, z))
-    grass = mix_colors((0.055, 0.08, 0.022), (0.17, 0.145, 0.055), smoothstep(-0.9, 0.7, surface.fine + surface.broad))
+    grass = mix_colors((0.06, 0.08, 0.024), (0.19, 0.155, 0.06), smoothstep(-1.1, 0.6, surface.fine + surface.broad))
     surface.paint(shade_color(grass, 0.32 * grain), compute_meadow_cover(x, y) * smoothstep(350, 250, z))
     surface.paint(shade_color((0.2, 0.19, 0.165), 0.4 * grain), smoothstep(0.75, 0.45, z + 0.25 * surface.fine))
+    track_distance = np.abs(x - CHAPEL[0] - 4 + 0.12 * (CHAPEL[1] - y) - 7 * np.sin((CHAPEL[1] - y) / 17))
+    surface.paint((0.24, 0.2, 0.14), smoothstep(1.1, 0.5, track_distance + 0.4 * grain) * (y < CHAPEL[1]) * (z > 1))
     scatter = Scatter(ground, SEED)
     add_forest(scatter, field)
     tussocks = scatter.sample_positions((120, 480), 1.5, 1, compute_tussock_density)
     scatter.add(build_grass_tufts(), tussocks, scatter.sample_sizes(tussocks, 0.3, 1.3), widths=(1.4, 2.2))
+    lone_trees = scatter.project_positions([(-64, 318), (-14, 262), (-71, 290)])
+    scatter.add([build_broadleaf(7, Crown(radius=0.4), LEAF_COLORS[2])], lone_trees, (15, 13, 9))
     stones = scatter.sample_positions((90, 450), 0.9, 1, lambda x, y, z: smoothstep(0.8, 0.1, np.abs(z)))
     scatter.add(
         build_pebbles((0.23, 0.22, 0.2)),
@@ -128,13 +134,15 @@ def build_scene(detail: float) -> Scene:
     scatter.add_structure(
         build_house(12, 8, 3.6, (0.11, 0.06, 0.032), SLATE_COLOR), scatter.project_positions([BARN]), -30
     )
-    golden = replace(GOLDEN, sun_azimuth=100, sun_elevation=8, sun_color=(8, 4, 1.5), ambient_tint=(0.8, 1.15, 1.45))
+    golden = replace(
+        GOLDEN, sun_azimuth=110, sun_elevation=8, sun_color=(8.6, 3.9, 1.25), ambient_tint=(0.8, 1.15, 1.45)
+    )
     return Scene(
         camera=CAMERA,
         terrain=surface.create_mesh(),
         instances=scatter.instances,
-        lightings=create_lightings(replace(DAY, sun_azimuth=106, sun_elevation=29), golden),
+        lightings=create_lightings(replace(DAY, sun_azimuth=112, sun_elevation=29), golden),
         fog=Mist(visibility=800, scale_height=170, patch_size=600),
         water=Water((0.012, 0.05, 0.055), ripple_size=2.5, ripple_strength=2.2, wind_distance=60, min_reflectance=0.14),
-        cloud_shadow_offset=(0.2, 5.9, 0),
+        cloud_shadow_offset=(0.7, 5.3, 0),
     )

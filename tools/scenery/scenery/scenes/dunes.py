@@ -9,6 +9,7 @@ from scenery.herbs import build_grass_tufts
 from scenery.kernels import compute_fractal
 from scenery.lighting import DAY, GOLDEN, create_lightings
 from scenery.model import Camera, Mesh, Mist, Scene
+from scenery.rocks import build_pebbles
 from scenery.scatter import Scatter
 from scenery.terrain import Ground, compute_grain, compute_normals, create_terrain_mesh, split_axes
 from scenery.trees import Crown, build_broadleaf
@@ -26,9 +27,9 @@ DUNES = [
     (900, 2400, 3600, 640, 120, 3.0, 0.3),
 ]
 SAND_COLORS = ((0.37, 0.125, 0.045), (0.46, 0.205, 0.085))
-CLAY_COLOR = (0.43, 0.3, 0.195)
+CLAY_COLOR = (0.5, 0.37, 0.25)
 CAMELTHORN = Crown(0.68, 0.42, twig_count=300, leaves_per_twig=45, cluster_radius=0.035, trunk_radius=0.04)
-SNAG = Crown(0.5, 0.4, twig_count=34, leaves_per_twig=0, trunk_radius=0.05, bark_color=(0.04, 0.028, 0.022))
+SNAG = Crown(0.5, 0.4, twig_count=70, leaves_per_twig=0, trunk_radius=0.036, bark_color=(0.04, 0.028, 0.022))
 TREES = np.array([(-24, 150, 12.5), (52, 255, 8.5), (-72, 300, 7), (74, 290, 5.5), (-8, 320, 5)])  # (x, y, height)
 
 
@@ -69,7 +70,7 @@ def compute_height(x: Array, y: Array) -> Array:
     crest_offset = y - 13 - 1.1 * x - 1.6 * np.sin(0.5 * x + 1)
     viewpoint = 7.9 - np.where(crest_offset > 0, 0.3, 0.012) * np.abs(crest_offset) - 0.04 * np.abs(x + 4)
     viewpoint += 0.16 * compute_fractal(x, y, 0, 5, 2, SEED + 4)
-    low_dunes = 2.9 * compute_dune_waves(x + 9, y, 21) * smoothstep(150, 85, y)
+    low_dunes = 3.1 * compute_dune_waves(x + 9, y, 21) * smoothstep(150, 100, y)
     return np.maximum(compute_large_dunes(x, y) + low_dunes, viewpoint)
 
 
@@ -77,15 +78,19 @@ def build_sand(points: Array) -> Mesh:
     x, y, z = split_axes(points)
     ripples, grain = compute_ripples(x, y), compute_grain(points, CAMERA, SEED)
     streaks = compute_fractal(x / 9, y, z / 9, 6, 4, SEED + 7, 0.65) * smoothstep(150, 300, y)
-    points[..., 2] += 0.0095 * ripples + 0.2 * streaks + 0.00014 * grain * y
+    wind_lines = compute_fractal(x / 7, y / 3, z + 0.25 * x, 3, 3, SEED + 11, 0.6) * smoothstep(4, 20, z) * (y > 150)
+    wind_lines *= smoothstep(-0.5, 0.6, compute_fractal(x, y, z, 70, 2, SEED + 12))
+    points[..., 2] += 0.0095 * ripples + 0.2 * streaks + 0.16 * wind_lines + 0.0012 * grain
     tone = compute_fractal(x, y, z, 120, 6, SEED + 8, 0.62)
     sand = shade_color(
-        mix_colors(*SAND_COLORS, smoothstep(-0.8, 0.8, tone + smoothstep(60, 0, z))),
-        0.1 * grain + 0.05 * streaks - 0.08 * ripples + 0.16 * tone,
+        mix_colors(*SAND_COLORS, smoothstep(-1.3, 1.3, tone + smoothstep(60, 0, z))),
+        0.07 * grain + 0.07 * (streaks + wind_lines) + 0.11 * ripples + 0.06 * tone,
     )
     patches = compute_fractal(x, y, 0, 22, 5, SEED + 9, 0.65)
     colors = mix_colors(
-        sand, shade_color(CLAY_COLOR, 0.14 * grain + 0.15 * patches), smoothstep(1.0, 0.2, z + 0.7 * patches)
+        sand,
+        shade_color(CLAY_COLOR, 0.08 * grain + 0.16 * compute_fractal(x, y, 0, 5, 5, SEED + 13, 0.8)),
+        smoothstep(0.9, -0.3, z + 0.6 * patches),
     )
     snow = compute_normals(points, 1)[..., 0] * -0.7 + 0.3 * tone + 0.22 * streaks + 0.16 * grain - 0.4 * ripples
     return create_terrain_mesh(points, colors, smoothstep(-0.42, 0.0, snow), is_smooth=True)
@@ -95,6 +100,9 @@ def add_plants(scatter: Scatter) -> None:
     camelthorns = [build_broadleaf(seed, CAMELTHORN, ((0.05, 0.07, 0.025), (0.11, 0.12, 0.04))) for seed in range(3)]
     scatter.add(camelthorns, scatter.project_positions(TREES[:, :2]), TREES[:, 2])
     scatter.add([build_broadleaf(4, SNAG, SAND_COLORS)], scatter.project_positions([(17, 160)]), 8.5, tilt=0.1)
+    stones = scatter.sample_positions((45, 260), 1.0, 0.3, lambda x, y, z: 0.6 * (z < 0.25))
+    stone_sizes = np.minimum(0.03 + 0.035 * scatter.random.pareto(2.5, len(stones)), 0.35)
+    scatter.add(build_pebbles((0.17, 0.11, 0.075)), stones + np.array([0, 0, 0.04]), stone_sizes, tilt=0.3)
     grasses = build_grass_tufts()
     scrub = scatter.sample_positions(
         (40, 420), 2.8, 1, lambda x, y, z: (z < 5) * smoothstep(0, 0.7, compute_fractal(x, y, 0, 30, 3, 1))

@@ -37,7 +37,7 @@ BOULDERS = np.array([  # (x, y, radius)
 ])
 # fmt: on
 STYLE = MountainStyle(
-    rock_colors=((0.055, 0.058, 0.062), (0.17, 0.158, 0.14)),
+    rock_colors=((0.055, 0.06, 0.055), (0.185, 0.175, 0.14)),
     scree_color=(0.16, 0.158, 0.15),
     meadow_colors=((0.035, 0.07, 0.016), (0.1, 0.135, 0.03)),
     forest_floor_color=(0.03, 0.055, 0.016),
@@ -59,10 +59,22 @@ def compute_height(field: Heightfield, x: Array, y: Array) -> Array:
     return np.maximum(field.sample_height(x, y), ledge)
 
 
-def paint_waterfalls(surface: MountainSurface) -> None:
-    """Whitens the largest gullies where they cross steep rock."""
-    cover = smoothstep(5.7, 6.3, surface.drainage + 0.5 * surface.grain) * smoothstep(0.75, 0.6, surface.upward)
-    surface.paint((0.7, 0.74, 0.78), cover * (surface.z > 1) * (surface.y > LEDGE_RANGE))
+def compute_waterfall_cover(x: Array, y: Array, z: Array) -> Array:
+    """A ribbon down the main wall, which widens as it falls."""
+    offset = x / y + 0.232 + 0.00003 * z + 0.003 * compute_fractal(0, 0, z, 110, 3, SEED)
+    half_width = 0.0034 - 0.000004 * z + 0.001 * compute_fractal(0, 0, z, 45, 2, SEED + 1)
+    return (
+        smoothstep(1, 0.3, np.abs(offset) / np.maximum(half_width, 0.0004))
+        * smoothstep(560, 500, z)
+        * (y > 2200)
+        * (y < 3100)
+        * (z > 0)
+    )
+
+
+def compute_density(field: Heightfield, x: Array, y: Array, z: Array) -> Array:
+    beside_waterfall = sum(compute_waterfall_cover(x + shift, y, z) for shift in (-9, 0, 9)) == 0
+    return compute_forest_density(field, x, y, z, 470) * beside_waterfall
 
 
 def add_ledge(scatter: Scatter) -> None:
@@ -73,7 +85,7 @@ def add_ledge(scatter: Scatter) -> None:
     stones = scatter.sample_positions((4, LEDGE_RANGE), 0.2, 0.3, partial(select_patches, 1))
     scatter.add(build_pebbles(), stones, scatter.sample_sizes(stones, 0.02, 0.13), tilt=0.3)
     tufts = scatter.sample_positions((4, LEDGE_RANGE), 0.085, 0.5, partial(select_patches, 2))
-    grasses = build_grass_tufts(((0.045, 0.085, 0.02), (0.2, 0.175, 0.07)))
+    grasses = build_grass_tufts(((0.04, 0.075, 0.026), (0.17, 0.15, 0.08)))
     scatter.add(grasses, tufts, scatter.sample_sizes(tufts, 0.06, 0.3), tilt=0.2)
     heather_crown = Crown(
         radius=0.7, base_height=0.05, twig_count=120, leaves_per_twig=40, leaf_size=0.028, cluster_radius=0.055
@@ -89,23 +101,25 @@ def build_scene(detail: float) -> Scene:
     field = build_heightfield(REGION, base_height, geology)
     ground = Ground(CAMERA, partial(compute_height, field), 2, 10000)
     surface = MountainSurface(ground.build_points(detail), field, STYLE, CAMERA)
-    compute_density = partial(compute_forest_density, field, tree_line=400)
-    surface.paint_forest_floor(compute_density(surface.x, surface.y, surface.z))
+    x, y, z = surface.x, surface.y, surface.z
+    surface.paint_forest_floor(compute_density(field, x, y, z))
     surface.paint(shade_color((0.075, 0.072, 0.035), 0.5 * surface.grain), surface.y < LEDGE_RANGE)
-    paint_waterfalls(surface)
+    surface.paint((0.015, 0.022, 0.022), smoothstep(6, 2, z + 2 * surface.fine) * (z > -1.5))
+    spray = smoothstep(-0.9, 0.2, compute_fractal(x, 0, z / 7, 3.5, 2, SEED))
+    surface.paint((0.66, 0.7, 0.74), compute_waterfall_cover(x, y, z) * spray)
     scatter = Scatter(ground, SEED)
-    trees = scatter.sample_positions((600, 5600), 7.5, 14, compute_density)
+    trees = scatter.sample_positions((600, 5600), 7.5, 14, partial(compute_density, field))
     birches = [build_broadleaf(seed, FAR_CROWN, BIRCH_COLORS) for seed in range(4)]
     scatter.add(birches, trees - (0, 0, 2), scatter.sample_sizes(trees, 7, 17), widths=(1.1, 1.6))
     scatter.add_structure([*build_ferry(), build_wake()], np.array([70, 1150, 0]), 125)
     add_ledge(scatter)
-    day, golden = replace(DAY, sun_azimuth=104, sun_elevation=40), replace(GOLDEN, sun_azimuth=118, sun_elevation=11)
+    day, golden = replace(DAY, sun_azimuth=109, sun_elevation=40), replace(GOLDEN, sun_azimuth=118, sun_elevation=11)
     return Scene(
         camera=CAMERA,
         terrain=surface.create_mesh(),
         instances=scatter.instances,
-        lightings=create_lightings(day, golden, haze_factor=1.15),
+        lightings=create_lightings(day, golden, haze_factor=1.05),
         fog=Mist(visibility=1300, scale_height=260, patch_size=800),
-        water=Water((0.002, 0.021, 0.034), ripple_size=7, ripple_strength=1.8, wind_distance=520, min_reflectance=0.09),
+        water=Water((0.002, 0.018, 0.024), ripple_size=7, ripple_strength=1.8, wind_distance=520, min_reflectance=0.09),
         cloud_shadow_offset=(3.2, 7.6, 0),
     )

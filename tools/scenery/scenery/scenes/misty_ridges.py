@@ -35,7 +35,17 @@ RIDGES = [
                 (1600, 15400, 1950), (3000, 15500, 1750), (6500, 15500, 2000)]),
 ]
 # fmt: on
-STYLE = MountainStyle(meadow_height=2500, meadow_upward=0.4, snow_height=3000, forest_floor_color=(0.018, 0.034, 0.018))
+STYLE = MountainStyle(
+    rock_colors=((0.06, 0.065, 0.055), (0.18, 0.165, 0.125)),
+    scree_color=(0.06, 0.07, 0.04),
+    bedding_strength=0.3,
+    joint_elongation=5,
+    streak_strength=0.45,
+    meadow_height=2500,
+    meadow_upward=0.55,
+    snow_height=3000,
+    forest_floor_color=(0.012, 0.022, 0.012),
+)
 CEDAR_COLORS = ((0.024, 0.048, 0.026), (0.07, 0.115, 0.045))
 LEAF_COLORS = ((0.035, 0.075, 0.022), (0.085, 0.13, 0.03))
 
@@ -48,11 +58,16 @@ def compute_height(field: Heightfield, x: Array, y: Array) -> Array:
     return np.maximum(field.sample_height(x, y), np.maximum(summit, viewpoint))
 
 
-def compute_density(x: Array, y: Array, z: Array) -> Array:
-    return (z > 110) * (np.hypot(x - PAGODA_X, 0.6 * (y - PAGODA_Y + 3)) > 8.5)
+def compute_crag_cover(field: Heightfield, x: Array, y: Array) -> Array:
+    slope = REGION.sample_field(field.slope, x, y)
+    return smoothstep(1.45, 1.7, slope + 0.35 * compute_fractal(x, y, 0, 70, 3, SEED)) * (y > 800)
 
 
-def add_forest(scatter: Scatter) -> None:
+def compute_density(field: Heightfield, x: Array, y: Array, z: Array) -> Array:
+    return (1 - compute_crag_cover(field, x, y)) * (z > 150) * (np.hypot(x - PAGODA_X, 0.6 * (y - PAGODA_Y + 3)) > 8.5)
+
+
+def add_forest(scatter: Scatter, field: Heightfield) -> None:
     near_trees = [
         *build_near_conifers(CEDAR_COLORS),
         *(build_broadleaf(seed, Crown(radius=0.36), LEAF_COLORS) for seed in range(3)),
@@ -62,18 +77,17 @@ def add_forest(scatter: Scatter) -> None:
         *(build_broadleaf(seed, FAR_CROWN, LEAF_COLORS) for seed in range(3)),
     ]
     for meshes, distances, spacing in [
-        (near_trees, (55, 800), 5.6),
+        (near_trees, (55, 800), 5),
         (far_trees, (800, 2600), 7),
-        (far_trees, (2600, 5600), 12),
+        (far_trees, (2600, 5600), 9.5),
     ]:
-        trees = scatter.sample_positions(distances, spacing, 24, compute_density)
+        trees = scatter.sample_positions(distances, spacing, 24, partial(compute_density, field))
         x, y, _ = trees.T
         species = 0.48 + 0.4 * compute_fractal(x, y, 0, 130, 2, SEED) + scatter.random.normal(0, 0.2, len(trees))
         vigor = (1 - 0.3 * smoothstep(0.55, 0.7, species)) * (
-            0.45 + 0.55 * smoothstep(10, 60, np.hypot(x - PAGODA_X, y - PAGODA_Y))
+            0.55 + 0.45 * smoothstep(10, 60, np.hypot(x - PAGODA_X, y - PAGODA_Y))
         )
-        widths = (spacing / 6, spacing / 4.5)
-        scatter.add(meshes, trees, scatter.sample_sizes(trees, 11, 26) * vigor, widths=widths, variants=species)
+        scatter.add(meshes, trees, scatter.sample_sizes(trees, 11, 26) * vigor, widths=(1.0, 1.35), variants=species)
 
 
 def build_scene(detail: float) -> Scene:
@@ -84,11 +98,13 @@ def build_scene(detail: float) -> Scene:
     field = build_heightfield(REGION, base_height, geology)
     ground = Ground(CAMERA, partial(compute_height, field), 20, 16500)
     surface = MountainSurface(ground.build_points(detail), field, STYLE, CAMERA)
-    surface.paint_forest_floor(np.full_like(surface.z, 1.15))
+    surface.paint_forest_floor(1.15 * (1 - compute_crag_cover(field, surface.x, surface.y)))
     scatter = Scatter(ground, SEED)
-    add_forest(scatter)
+    add_forest(scatter, field)
+    shrubs = scatter.project_positions(scatter.random.normal((PAGODA_X, PAGODA_Y - 5), 14, (260, 2)))
+    scatter.add([build_broadleaf(0, Crown(radius=0.55), LEAF_COLORS)], shrubs, scatter.sample_sizes(shrubs, 2.5, 6.5))
     scatter.add_structure(build_pagoda(), np.array([PAGODA_X, PAGODA_Y, PAGODA_Z + 3]), 10, 1.25)
-    day = replace(DAY, sun_azimuth=84, sun_elevation=36, haze_color="#7fa9c8")
+    day = replace(DAY, sun_azimuth=84, sun_elevation=36, haze_color="#78a6cf")
     golden = replace(GOLDEN, sun_azimuth=78, sun_elevation=12, haze_color="#8790b2", mist_color="#ebd3bd")
     return Scene(
         camera=CAMERA,
@@ -96,5 +112,5 @@ def build_scene(detail: float) -> Scene:
         instances=scatter.instances,
         lightings=create_lightings(day, golden, haze_factor=2.0),
         fog=Mist(visibility=420, scale_height=300, patch_size=700),
-        mist=Mist(visibility=13, scale_height=58, patch_size=520),
+        mist=Mist(visibility=5.5, scale_height=52, patch_size=520),
     )

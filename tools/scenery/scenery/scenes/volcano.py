@@ -28,11 +28,11 @@ CONES = [
     (760, 2700, 300, 300, 70),
 ]
 STYLE = MountainStyle(
-    rock_colors=((0.04, 0.037, 0.04), (0.115, 0.07, 0.055)),
-    scree_color=(0.075, 0.06, 0.056),
+    rock_colors=((0.04, 0.038, 0.035), (0.11, 0.078, 0.055)),
+    scree_color=(0.07, 0.062, 0.052),
     meadow_colors=((0.035, 0.052, 0.018), (0.115, 0.115, 0.042)),
     meadow_height=230,
-    fracture_depth=0.7,
+    fracture_depth=0.3,
 )
 LUPINE_COLORS = [
     ((0.085, 0.08, 0.33), (0.42, 0.4, 0.68)),
@@ -53,7 +53,11 @@ def build_base_height(x: Array, y: Array) -> Array:
         cone = (
             peak
             * np.exp(-(np.abs(radius - crater_radius) + crater_radius) / decay)
-            * (1 + 0.04 * ribs - 0.00012 * np.clip(x - centre_x, -200, 200))
+            * (
+                1
+                + 0.03 * ribs * smoothstep(crater_radius, 3.5 * crater_radius, radius)
+                - 0.00012 * np.clip(x - centre_x, -200, 200)
+            )
         )
         height = (np.maximum(height, 0) ** 3 + np.maximum(cone - 0.13 * peak, 0) ** 3) ** (1 / 3)
     return height
@@ -81,7 +85,7 @@ def compute_lupine_density(x: Array, y: Array, z: Array) -> Array:
     return (
         smoothstep(-0.3, 0.15, patches + 0.9 * smoothstep(22, 6, y))
         * smoothstep(0.3, 0.7, path_distance)
-        * smoothstep(1100, 600, y)
+        * smoothstep(520, 380, y)
     )
 
 
@@ -106,15 +110,16 @@ def add_lupines(scatter: Scatter) -> None:
 
 def build_scene(detail: float) -> Scene:
     geology = Geology(
-        SEED, (100, 700), erosion=0.9, roughness=0.8, terrace_height=3, debris_depth=2, snow_heights=(700, 1200)
+        SEED, (100, 700), erosion=0.85, roughness=0.42, terrace_height=3, debris_depth=3.5, snow_heights=(700, 1200)
     )
     field = build_heightfield(REGION, build_base_height(*REGION.create_grid()), geology)
     ground = Ground(CAMERA, partial(compute_height, field), 2, 7000)
     surface = MountainSurface(ground.build_points(detail, foreground_weight=0.6), field, STYLE, CAMERA)
     x, y, z, grain = surface.x, surface.y, surface.z, surface.grain
+    bare_lava = compute_lava_cover(x, y) * smoothstep(1.3, 0.1, 0.6 * surface.fine + surface.broad + 0.4 * grain)
     scoria = smoothstep(-0.3, 0.6, surface.broad + 0.3 * surface.scree_streaks) * smoothstep(130, 260, z)
-    surface.paint(shade_color((0.12, 0.058, 0.04), 0.25 * grain + 0.2 * surface.fine), 0.6 * scoria)
-    surface.paint(shade_color((0.03, 0.029, 0.028), 0.6 * grain), 0.92 * compute_lava_cover(x, y))
+    surface.paint(shade_color((0.125, 0.066, 0.04), 0.25 * grain + 0.2 * surface.fine), 0.6 * scoria)
+    surface.paint(shade_color((0.03, 0.029, 0.026), 0.6 * grain), bare_lava)
     blossom = mix_colors(
         LUPINE_LEAF_COLOR, (0.075, 0.062, 0.17), smoothstep(-0.9, 0.6, grain + surface.fine) * smoothstep(60, 200, y)
     )
@@ -126,12 +131,12 @@ def build_scene(detail: float) -> Scene:
         scatter, scatter.project_positions(BOULDERS[:, :2]) + np.array([0, 0, 0.25]), BOULDERS[:, 2], (0.1, 0.095, 0.09)
     )
     day, golden = (
-        replace(DAY, sun_azimuth=92, sun_elevation=31),
+        replace(DAY, sun_azimuth=88, sun_elevation=31),
         replace(GOLDEN, sun_azimuth=95, sun_color=(9.5, 4.6, 1.5)),
     )
     return Scene(
         camera=CAMERA,
-        terrain=surface.create_mesh(smoothstep(860, 890, snow_reach) * smoothstep(0.5, 0.6, surface.upward), 0.7),
+        terrain=surface.create_mesh(smoothstep(820, 850, snow_reach) * smoothstep(0.46, 0.56, surface.upward), 0.7),
         instances=scatter.instances,
         lightings=create_lightings(day, golden),
         fog=Mist(visibility=900, scale_height=240, patch_size=700),
