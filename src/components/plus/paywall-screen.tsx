@@ -18,7 +18,7 @@ import { PaywallOffer } from './paywall-offer';
 import { PaywallSuccess } from './paywall-success';
 import { PlusBenefits } from './plus-benefits';
 
-const SCENE_HEIGHT_FRACTION = 0.45;
+const SCENE_HEIGHT_FRACTION = 0.44;
 /** The scene continues behind the rounded corners of the panel. */
 const PANEL_OVERLAP = 24;
 
@@ -36,13 +36,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <View testID="paywall" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <LightStatusBar />
-      <View
-        aria-hidden
-        className="absolute inset-x-0 top-0"
-        style={{ height: sceneHeight + PANEL_OVERLAP }}
-      >
-        <PaywallScene scene={scene} />
-      </View>
+      <PaywallScene scene={scene} height={sceneHeight + PANEL_OVERLAP} />
       <ScrollView bounces={false} contentContainerClassName="grow">
         <View style={{ minHeight: sceneHeight - insets.top }}>
           <PaywallTitle />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { addDays } from '@/lib/local-time';
 import { getSceneName } from '@/services/wallpaper/scene-name';
@@ -33,11 +34,18 @@ export function DailyMixDays({ today }: { today: string }): ReactElement {
             testID="daily-mix-day"
             className="flex-1"
           >
-            <PictureFrame
-              isSelected={date === today}
-              caption={date === today ? t('forecast.today') : formatShortWeekday(date)}
-            >
+            <PictureFrame isSelected={date === today}>
               <SceneThumbnail scene={scene} />
+              <View className="flex-1 self-end bg-black/60">
+                <Text
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.2}
+                  className="text-center text-[11px] leading-[16px] font-semibold text-white"
+                >
+                  {date === today ? t('forecast.today') : formatShortWeekday(date)}
+                </Text>
+              </View>
             </PictureFrame>
           </View>
         );

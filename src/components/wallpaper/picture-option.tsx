@@ -10,23 +10,57 @@ import { mergeClasses } from '@/lib/class-names';
 
 interface PictureFrameProps {
   isSelected: boolean;
-  /** Shown under the picture. */
-  caption?: string;
   children: ReactNode;
 }
 
 /** A small picture, with a ring while it is selected. */
-export function PictureFrame({ isSelected, caption, children }: PictureFrameProps): ReactElement {
+export function PictureFrame({ isSelected, children }: PictureFrameProps): ReactElement {
   return (
-    <>
-      <View
-        className={mergeClasses(
-          'rounded-[14px] border-2 p-0.5',
-          isSelected ? 'border-primary' : 'border-transparent',
+    <View
+      className={mergeClasses(
+        'rounded-[14px] border-2 p-0.5',
+        isSelected ? 'border-primary' : 'border-transparent',
+      )}
+    >
+      <View className="h-15 flex-row overflow-hidden rounded-[10px] bg-muted">{children}</View>
+    </View>
+  );
+}
+
+interface PictureOptionProps extends PictureFrameProps {
+  /** Spoken by screen readers. */
+  label: string;
+  /** Shown under the picture. */
+  caption?: string;
+  isLocked?: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+/** One choice in a row of pictures. */
+export function PictureOption(props: PictureOptionProps): ReactElement {
+  const { label, isLocked = false, onPress, testID, children, caption, isSelected } = props;
+  const { t } = useFormatter();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={isLocked ? t('wallpaper.lockedLabel', { label }) : label}
+      testID={testID}
+      onPress={() => {
+        void selectionAsync();
+        onPress();
+      }}
+      className="flex-1 active:opacity-70"
+    >
+      <PictureFrame isSelected={isSelected}>
+        {children}
+        {isLocked && (
+          <View testID="lock" className="absolute end-1 top-1 rounded-full bg-black/60 p-1.5">
+            <Icon icon={Lock} size={12} color="white" />
+          </View>
         )}
-      >
-        <View className="h-15 flex-row overflow-hidden rounded-[10px] bg-muted">{children}</View>
-      </View>
+      </PictureFrame>
       {caption !== undefined && (
         <Text
           variant="caption"
@@ -39,42 +73,6 @@ export function PictureFrame({ isSelected, caption, children }: PictureFrameProp
           {caption}
         </Text>
       )}
-    </>
-  );
-}
-
-interface PictureOptionProps extends PictureFrameProps {
-  /** Spoken by screen readers. */
-  label: string;
-  isLocked?: boolean;
-  onPress: () => void;
-  testID: string;
-}
-
-/** One choice in a row of pictures. */
-export function PictureOption(props: PictureOptionProps): ReactElement {
-  const { label, isLocked = false, onPress, testID, children, ...frameProps } = props;
-  const { t } = useFormatter();
-  return (
-    <Pressable
-      role="radio"
-      aria-checked={frameProps.isSelected}
-      aria-label={isLocked ? t('wallpaper.lockedLabel', { label }) : label}
-      testID={testID}
-      onPress={() => {
-        void selectionAsync();
-        onPress();
-      }}
-      className="flex-1 active:opacity-70"
-    >
-      <PictureFrame {...frameProps}>
-        {children}
-        {isLocked && (
-          <View testID="lock" className="absolute end-1 top-1 rounded-full bg-black/60 p-1.5">
-            <Icon icon={Lock} size={12} color="white" />
-          </View>
-        )}
-      </PictureFrame>
     </Pressable>
   );
 }

@@ -43,7 +43,7 @@ export function describeEntitlement(
 ): { title: string; detail: string } {
   if (entitlement.isUnlocked) {
     const { status, endsAt } = entitlement;
-    const detail = endsAt === null ? t('plus.renews') : describeTimeLeft(endsAt - now, t);
+    const detail = endsAt === null ? t('plus.summary') : describeTimeLeft(endsAt - now, t);
     return { title: t(`plus.status.${status}`), detail };
   }
   if (entitlement.isPending) {

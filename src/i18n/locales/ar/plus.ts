@@ -11,7 +11,6 @@ export const plus: Translation<'plus'> = {
     subscriptionEnded: 'انتهى اشتراكك',
     unverified: 'تعذّر تأكيد Plus',
   },
-  renews: 'الإدارة أو الإلغاء من متجر التطبيقات',
   timeLeft: {
     days_one: 'بقي يوم واحد',
     days_two: 'بقي يومان',

@@ -11,7 +11,6 @@ export const plus: Translation<'plus'> = {
     subscriptionEnded: 'Dein Abo ist beendet',
     unverified: 'Plus ließ sich nicht bestätigen',
   },
-  renews: 'Im App-Store verwalten oder kündigen',
   timeLeft: {
     days_one: 'Noch {{count}} Tag',
     days_other: 'Noch {{count}} Tage',

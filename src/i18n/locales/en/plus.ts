@@ -9,7 +9,6 @@ export const plus = {
     subscriptionEnded: 'Your subscription has ended',
     unverified: 'Plus could not be confirmed',
   },
-  renews: 'Manage or cancel in your app store',
   timeLeft: {
     days_one: '{{count}} day left',
     days_other: '{{count}} days left',
