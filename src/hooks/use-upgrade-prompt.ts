@@ -5,7 +5,7 @@ import { describeUpgradePrompt, type UpgradePrompt } from '@/services/billing/en
 import { markUpgradeToastShown } from '@/services/billing/entitlement.service';
 import { useEntitlement, useEntitlementStore } from '@/stores/entitlement-store';
 import { reportSaveFailure, showToast } from '@/stores/toast-store';
-import { useIsWallpaperActive } from '@/stores/wallpaper-store';
+import { useIsWallpaperActive, useWallpaperStore } from '@/stores/wallpaper-store';
 
 import { useFormatter } from './use-formatter';
 import { useVerification } from './use-verification';
@@ -17,12 +17,13 @@ export function useUpgradePrompt(): UpgradePrompt | null {
   return describeUpgradePrompt(entitlement, useIsWallpaperActive(), t);
 }
 
-/** Says once, on the calling screen, that Plus has ended. */
+/** Says once, on the calling screen, that Plus has ended, if that changed the scene or wallpaper. */
 export function useUpgradeToast(): void {
   const { t } = useFormatter();
   const entitlement = useEntitlement();
   const isFocused = useIsFocused();
   const isShown = useEntitlementStore((record) => record.isUpgradeToastShown);
+  const isAffected = useWallpaperStore(({ style, isSet }) => style !== 'story' || isSet);
   // An unverified subscription is usually confirmed a moment after launch.
   const endReason =
     entitlement.status === 'expired' && entitlement.reason !== 'unverified'
@@ -30,11 +31,11 @@ export function useUpgradeToast(): void {
       : null;
 
   useEffect(() => {
-    if (endReason === null || isShown || !isFocused) return;
+    if (endReason === null || isShown || !isAffected || !isFocused) return;
     showToast({
       message: t(`plus.status.${endReason}`),
       action: { label: t('plus.prompt.action'), onPress: () => router.push('/paywall') },
     });
     markUpgradeToastShown().catch(reportSaveFailure);
-  }, [endReason, isShown, isFocused, t]);
+  }, [endReason, isShown, isAffected, isFocused, t]);
 }
