@@ -1,0 +1,37 @@
+import type { Translation } from '@/i18n/translation';
+
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'Despejado',
+    mostlyClear: 'Poco nuboso',
+    partlyCloudy: 'Nubes y claros',
+    cloudy: 'Nublado',
+    overcast: 'Cubierto',
+    fog: 'Niebla',
+    freezingFog: 'Niebla helada',
+    lightDrizzle: 'Llovizna ligera',
+    drizzle: 'Llovizna',
+    heavyDrizzle: 'Llovizna intensa',
+    freezingDrizzle: 'Llovizna helada',
+    lightRain: 'Lluvia ligera',
+    rain: 'Lluvia',
+    heavyRain: 'Lluvia fuerte',
+    freezingRain: 'Lluvia helada',
+    lightShowers: 'Chubascos ligeros',
+    showers: 'Chubascos',
+    heavyShowers: 'Chubascos fuertes',
+    lightSnow: 'Nieve ligera',
+    snow: 'Nieve',
+    heavySnow: 'Nevada fuerte',
+    snowGrains: 'Nieve granulada',
+    snowShowers: 'Chubascos de nieve',
+    heavySnowShowers: 'Chubascos de nieve fuertes',
+    thunderstorm: 'Tormenta',
+    hailstorm: 'Tormenta con granizo',
+    unknown: 'Sin datos',
+  },
+  sun: {
+    polarDay: 'El sol no se pone',
+    polarNight: 'El sol no sale',
+  },
+};

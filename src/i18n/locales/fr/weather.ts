@@ -1,0 +1,37 @@
+import type { Translation } from '@/i18n/translation';
+
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'Ciel dégagé',
+    mostlyClear: 'Peu nuageux',
+    partlyCloudy: 'Éclaircies',
+    cloudy: 'Nuageux',
+    overcast: 'Couvert',
+    fog: 'Brouillard',
+    freezingFog: 'Brouillard givrant',
+    lightDrizzle: 'Bruine légère',
+    drizzle: 'Bruine',
+    heavyDrizzle: 'Forte bruine',
+    freezingDrizzle: 'Bruine verglaçante',
+    lightRain: 'Pluie faible',
+    rain: 'Pluie',
+    heavyRain: 'Forte pluie',
+    freezingRain: 'Pluie verglaçante',
+    lightShowers: 'Faibles averses',
+    showers: 'Averses',
+    heavyShowers: 'Fortes averses',
+    lightSnow: 'Neige faible',
+    snow: 'Neige',
+    heavySnow: 'Forte neige',
+    snowGrains: 'Neige en grains',
+    snowShowers: 'Averses de neige',
+    heavySnowShowers: 'Fortes averses de neige',
+    thunderstorm: 'Orage',
+    hailstorm: 'Orage de grêle',
+    unknown: 'Aucune donnée',
+  },
+  sun: {
+    polarDay: 'Le soleil ne se couche pas',
+    polarNight: 'Le soleil ne se lève pas',
+  },
+};

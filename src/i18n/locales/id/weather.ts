@@ -1,0 +1,37 @@
+import type { Translation } from '@/i18n/translation';
+
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'Cerah',
+    mostlyClear: 'Umumnya cerah',
+    partlyCloudy: 'Cerah berawan',
+    cloudy: 'Berawan',
+    overcast: 'Berawan tebal',
+    fog: 'Kabut',
+    freezingFog: 'Kabut beku',
+    lightDrizzle: 'Gerimis tipis',
+    drizzle: 'Gerimis',
+    heavyDrizzle: 'Gerimis rapat',
+    freezingDrizzle: 'Gerimis beku',
+    lightRain: 'Hujan ringan',
+    rain: 'Hujan sedang',
+    heavyRain: 'Hujan lebat',
+    freezingRain: 'Hujan beku',
+    lightShowers: 'Hujan lokal ringan',
+    showers: 'Hujan lokal',
+    heavyShowers: 'Hujan lokal lebat',
+    lightSnow: 'Salju ringan',
+    snow: 'Salju',
+    heavySnow: 'Salju lebat',
+    snowGrains: 'Butiran salju',
+    snowShowers: 'Hujan salju',
+    heavySnowShowers: 'Hujan salju lebat',
+    thunderstorm: 'Hujan petir',
+    hailstorm: 'Hujan es dan petir',
+    unknown: 'Tidak ada data',
+  },
+  sun: {
+    polarDay: 'Matahari tidak terbenam',
+    polarNight: 'Matahari tidak terbit',
+  },
+};

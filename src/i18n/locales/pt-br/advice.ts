@@ -1,0 +1,236 @@
+import type { Translation } from '@/i18n/translation';
+
+export const advice: Translation<'advice'> = {
+  headline: {
+    take: {
+      now: 'Leve o guarda-chuva',
+      tonight: 'Leve o guarda-chuva esta noite',
+      tomorrow: 'Leve o guarda-chuva amanhã',
+    },
+    maybe: {
+      now: 'Guarda-chuva por precaução',
+      tonight: 'Talvez guarda-chuva esta noite',
+      tomorrow: 'Talvez guarda-chuva amanhã',
+    },
+    snow: {
+      now: 'Agasalhe-se para a neve',
+      tonight: 'Vai nevar esta noite',
+      tomorrow: 'Agasalhe-se: amanhã neva',
+    },
+    maybeSnow: {
+      now: 'Pode nevar',
+      tonight: 'Pode nevar esta noite',
+      tomorrow: 'Pode nevar amanhã',
+    },
+    none: 'Dispense o guarda-chuva',
+    noneForNow: 'Sem guarda-chuva por enquanto',
+    probablyNone: 'Deve dar para ir sem guarda-chuva',
+    unknown: 'Sem recomendação no momento',
+  },
+  falling: {
+    drizzle: 'Está chuviscando',
+    rain: 'Está chovendo',
+    heavyRain: 'Está chovendo forte',
+    freezingRain: 'Cai chuva congelante',
+    snow: 'Está nevando',
+    thunder: 'Tempestade agora',
+  },
+  span: {
+    range: 'das {{start}} às {{end}}',
+    rangeOvernight: 'das {{start}} até amanhã às {{end}}',
+    until: 'até as {{end}}',
+    untilTomorrow: 'até amanhã às {{end}}',
+    from: 'a partir das {{start}}',
+    fromNow: 'a partir de agora',
+    restOfDay: 'pelo resto do dia',
+    tonightAndTomorrow: 'esta noite e amanhã',
+    pairFromNow: '{{first}} e depois {{second}}',
+    pair: '{{first}} e {{second}}',
+    onAndOff: 'com intervalos {{span}}',
+    tonight: 'esta noite {{span}}',
+    tomorrow: 'amanhã {{span}}',
+  },
+  reason: {
+    chance: '{{chance}} de chance, {{span}}',
+    maxChance: 'Até {{chance}} de chance, {{span}}',
+    expected: {
+      rain: 'Previsão de chuva {{span}}',
+      snow: 'Previsão de neve {{span}}',
+    },
+    light: '{{reason}}, com pouca intensidade',
+    heavy: '{{reason}}, forte em alguns momentos',
+    heavierLater: '{{falling}} e vai apertar',
+    falling: {
+      ends: '{{falling}}; deve parar por volta das {{end}}',
+      endsTomorrow: '{{falling}}; deve parar amanhã por volta das {{end}}',
+      restOfDay: '{{falling}}, sem trégua pelo resto do dia',
+      tonightAndTomorrow: '{{falling}}, sem trégua esta noite nem amanhã',
+      fromNow: '{{falling}}; pode demorar a passar',
+      mayReturn: '{{falling}}; deve parar por volta das {{end}} e pode voltar {{span}}',
+      returns: '{{falling}}; deve parar por volta das {{end}} e voltar {{span}}',
+    },
+    passing: {
+      ends: 'Deve passar por volta das {{end}}',
+      endsTomorrow: 'Deve passar amanhã por volta das {{end}}',
+      continues: 'Pode demorar um pouco a passar',
+    },
+    later: {
+      rain: {
+        likely: 'Deve chover {{span}}',
+        possible: 'Pode chover {{span}}',
+      },
+      snow: {
+        likely: 'Deve nevar {{span}}',
+        possible: 'Pode nevar {{span}}',
+      },
+    },
+    dry: {
+      today: 'Sem chuva pelo resto do dia',
+      tomorrow: 'Sem chuva esta noite e amanhã',
+    },
+    mostlyDry: {
+      today: 'Quase sem chuva pelo resto do dia',
+      tomorrow: 'Quase sem chuva esta noite e amanhã',
+    },
+    unlikely: {
+      today: 'Não deve chover: no máximo {{chance}} de chance',
+      tomorrow: 'No máximo {{chance}} de chance esta noite e amanhã',
+    },
+    incomplete: 'Não deve chover, mas faltam dados de algumas horas',
+    noData: 'Não há dados de chuva para as próximas horas. Atualize daqui a pouco.',
+    expired: 'Esta previsão expirou. Atualize para ver uma nova.',
+  },
+  caution: {
+    thunder: 'Risco de raios: se ouvir trovões, procure abrigo',
+    freezingRain: 'A chuva congelante pode deixar gelo no chão',
+    wind: 'Vento forte: prefira uma capa de chuva',
+    rainAndSnow: 'Previsão de chuva e neve',
+  },
+  outfit: {
+    today: {
+      heavyCoat: 'Vista um casaco pesado',
+      coat: 'Vista um casaco',
+      jacket: 'Vista uma jaqueta',
+      layers: 'Vista um casaquinho leve',
+      tshirt: 'Tempo bom para camiseta',
+      lightHot: 'Calor: use roupas leves',
+    },
+    tomorrow: {
+      heavyCoat: 'Amanhã, vista um casaco pesado',
+      coat: 'Amanhã, vista um casaco',
+      jacket: 'Amanhã, vista uma jaqueta',
+      layers: 'Amanhã, vista um casaquinho leve',
+      tshirt: 'Amanhã é dia de camiseta',
+      lightHot: 'Calor amanhã: use roupas leves',
+    },
+    layerUp: '{{cue}}. Use camadas: de {{min}} a {{max}}',
+    range: '{{cue}} (de {{min}} a {{max}})',
+    layerUpWarm: '{{cue}}. Leve um agasalho: mínima de {{min}}',
+  },
+  spoiler: {
+    rain: 'Chuva por volta das {{time}}',
+    rainImminent: 'Chuva a qualquer momento',
+    rainPossible: 'Pode chover por volta das {{time}}',
+    rainPossibleSoon: 'Pode pingar a qualquer momento',
+    rainTrace: 'Pode pingar por volta das {{time}}',
+    rainTurning: 'Vira chuva por volta das {{time}}',
+    snow: 'Neve por volta das {{time}}',
+    snowImminent: 'Neve a qualquer momento',
+    snowPossible: 'Pode nevar por volta das {{time}}',
+    snowPossibleSoon: 'Podem cair uns flocos em breve',
+    snowTrace: 'Podem cair flocos por volta das {{time}}',
+    snowTurning: 'Vira neve por volta das {{time}}',
+    thunder: 'Trovoadas por volta das {{time}}',
+    thunderImminent: 'Trovoadas a qualquer momento',
+    thunderPossible: 'Pode trovejar por volta das {{time}}',
+    thunderPossibleSoon: 'Pode trovejar a qualquer momento',
+    clearing: 'O tempo abre por volta das {{time}}',
+    clearSpells: 'Menos nuvens por volta das {{time}}',
+    fogLifting: 'A neblina some por volta das {{time}}',
+    dryCloud: 'Só nuvens por volta das {{time}}',
+    dryFog: 'Só neblina por volta das {{time}}',
+    break: 'Uma trégua por volta das {{time}}',
+    mayEase: 'Pode diminuir por volta das {{time}}',
+  },
+  nowcast: {
+    unknown: 'Sem previsão de curto prazo no momento',
+    dry: 'Sem chuva nas próximas 2 horas',
+    rain: {
+      possible: 'Pode chover nas próximas 2 horas',
+      trace: 'Pode pingar nas próximas 2 horas',
+      starting: 'A chuva começa por volta das {{time}}',
+      continuing: 'Chuva pelas próximas 2 horas',
+      continuingLight: 'Chuvisco pelas próximas 2 horas',
+      onAndOff: 'Chuva intermitente nas próximas 2 horas',
+      easing: 'A chuva diminui por volta das {{time}}',
+      mayContinue: 'A chuva pode continuar por um tempo',
+      stopping: 'A chuva deve diminuir em breve',
+    },
+    snow: {
+      possible: 'Pode nevar nas próximas 2 horas',
+      trace: 'Podem cair flocos nas próximas 2 horas',
+      starting: 'A neve começa por volta das {{time}}',
+      continuing: 'Neve pelas próximas 2 horas',
+      continuingLight: 'Neve fraca pelas próximas 2 horas',
+      onAndOff: 'Neve intermitente nas próximas 2 horas',
+      easing: 'A neve diminui por volta das {{time}}',
+      mayContinue: 'A neve pode continuar por um tempo',
+      stopping: 'A neve deve diminuir em breve',
+    },
+  },
+  airQuality: {
+    good: {
+      label: 'Boa',
+      guidance: 'O ar está bom para qualquer atividade externa.',
+    },
+    moderate: {
+      label: 'Moderada',
+      guidance: 'Aceitável para a maioria. Se você for muito sensível, pegue leve.',
+    },
+    sensitive: {
+      label: 'Ruim para sensíveis',
+      guidance:
+        'Crianças, idosos e pessoas com doença cardíaca ou respiratória devem evitar esforço ao ar livre.',
+    },
+    unhealthy: {
+      label: 'Ruim',
+      guidance: 'Reduza o exercício intenso ao ar livre e mantenha as janelas fechadas.',
+    },
+    veryUnhealthy: {
+      label: 'Muito ruim',
+      guidance: 'Saia o mínimo possível e use uma máscara bem ajustada.',
+    },
+    hazardous: {
+      label: 'Péssima',
+      guidance: 'Se puder, fique em casa com as janelas fechadas.',
+    },
+  },
+  explanation: {
+    at: 'por volta das {{time}}',
+    atTomorrow: 'amanhã por volta das {{time}}',
+    peak: {
+      take: 'A chance chega a {{chance}} {{when}}. A partir de {{take}}, é melhor se prevenir.',
+      maybe:
+        'A chance chega a {{chance}} {{when}}. Pode não cair nada, mas a partir de {{maybe}} vale se prevenir.',
+      none: 'A chance só chega a {{chance}} {{when}}, abaixo dos {{maybe}} que pedem guarda-chuva.',
+    },
+    nowcast:
+      'A previsão de curto prazo indica {{amount}} {{when}}. Já dá para se molhar, seja qual for a chance por hora.',
+    noChance:
+      'A previsão indica chuva ou neve {{when}} sem informar a chance, então conta como provável.',
+    dry: 'Nenhum horário chega perto de pedir guarda-chuva.',
+    dryGap: 'Tempo firme {{span}}',
+    scope: {
+      today: 'A recomendação vale de agora até as {{end}}.',
+      tomorrow:
+        'A partir das {{end}}, a recomendação vale para esta noite e amanhã até as {{end}}.',
+    },
+    rules: {
+      take: 'Leve o guarda-chuva se algum horário chegar a {{take}} ou se houver previsão de {{amount}} em 15 minutos nas próximas 2 horas.',
+      maybe:
+        'Leve um dobrável por precaução se a maior chance ficar entre {{maybe}} e {{maybeMax}}.',
+      snow: 'Se a maior parte cair como neve, um aviso de neve substitui o guarda-chuva.',
+      none: 'Deixe-o em casa se nenhum horário chegar a {{maybe}}.',
+    },
+  },
+};

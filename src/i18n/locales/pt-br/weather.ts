@@ -1,0 +1,37 @@
+import type { Translation } from '@/i18n/translation';
+
+export const weather: Translation<'weather'> = {
+  conditions: {
+    clear: 'Céu limpo',
+    mostlyClear: 'Poucas nuvens',
+    partlyCloudy: 'Parcialmente nublado',
+    cloudy: 'Nublado',
+    overcast: 'Encoberto',
+    fog: 'Neblina',
+    freezingFog: 'Neblina congelante',
+    lightDrizzle: 'Chuvisco fraco',
+    drizzle: 'Chuvisco',
+    heavyDrizzle: 'Chuvisco forte',
+    freezingDrizzle: 'Chuvisco congelante',
+    lightRain: 'Chuva fraca',
+    rain: 'Chuva',
+    heavyRain: 'Chuva forte',
+    freezingRain: 'Chuva congelante',
+    lightShowers: 'Pancadas fracas',
+    showers: 'Pancadas de chuva',
+    heavyShowers: 'Pancadas fortes',
+    lightSnow: 'Neve fraca',
+    snow: 'Neve',
+    heavySnow: 'Neve forte',
+    snowGrains: 'Neve granular',
+    snowShowers: 'Pancadas de neve',
+    heavySnowShowers: 'Pancadas fortes de neve',
+    thunderstorm: 'Tempestade',
+    hailstorm: 'Tempestade com granizo',
+    unknown: 'Sem dados',
+  },
+  sun: {
+    polarDay: 'O sol não se põe',
+    polarNight: 'O sol não nasce',
+  },
+};
