@@ -10,7 +10,7 @@ export const advice: Translation<'advice'> = {
     maybe: {
       now: 'Lleva un paraguas plegable',
       tonight: 'Paraguas plegable esta noche',
-      tomorrow: 'Lleva paraguas plegable mañana',
+      tomorrow: 'Paraguas plegable para mañana',
     },
     snow: {
       now: 'Abrígate para la nieve',
@@ -24,7 +24,7 @@ export const advice: Translation<'advice'> = {
     },
     none: 'No necesitas paraguas',
     noneForNow: 'Aún no necesitas paraguas',
-    probablyNone: 'Quizá no necesites paraguas',
+    probablyNone: 'Es probable que no llueva',
     unknown: 'Sin recomendación por ahora',
   },
   falling: {
@@ -59,7 +59,7 @@ export const advice: Translation<'advice'> = {
     },
     light: '{{reason}}, de poca intensidad',
     heavy: '{{reason}}, fuerte por momentos',
-    heavierLater: '{{falling}} y se intensificará',
+    heavierLater: '{{falling}} e irá a más',
     falling: {
       ends: '{{falling}}; parará hacia las {{end}}',
       endsTomorrow: '{{falling}}; parará mañana hacia las {{end}}',
@@ -76,12 +76,12 @@ export const advice: Translation<'advice'> = {
     },
     later: {
       rain: {
-        likely: 'Lluvia probable {{span}}',
-        possible: 'Puede llover {{span}}',
+        likely: 'Lluvia probable más tarde, {{span}}',
+        possible: 'Puede llover más tarde, {{span}}',
       },
       snow: {
-        likely: 'Nieve probable {{span}}',
-        possible: 'Puede nevar {{span}}',
+        likely: 'Nieve probable más tarde, {{span}}',
+        possible: 'Puede nevar más tarde, {{span}}',
       },
     },
     dry: {
@@ -209,7 +209,7 @@ export const advice: Translation<'advice'> = {
     at: 'hacia las {{time}}',
     atTomorrow: 'mañana hacia las {{time}}',
     peak: {
-      take: 'La probabilidad llega al {{chance}} {{when}}. A partir del {{take}}, más vale ir con precaución.',
+      take: 'La probabilidad llega al {{chance}} {{when}}. A partir del {{take}}, más vale contar con ello.',
       maybe:
         'La probabilidad llega al {{chance}} {{when}}. Puede que no caiga nada, pero a partir del {{maybe}} conviene prevenir.',
       none: 'La probabilidad solo llega al {{chance}} {{when}}, por debajo del {{maybe}} que justifica el paraguas.',

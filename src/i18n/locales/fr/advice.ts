@@ -31,9 +31,9 @@ export const advice: Translation<'advice'> = {
     drizzle: 'Il bruine',
     rain: 'Il pleut',
     heavyRain: 'Il pleut fort',
-    freezingRain: 'Pluie verglaçante en cours',
+    freezingRain: 'Il tombe une pluie verglaçante',
     snow: 'Il neige',
-    thunder: 'Orage en cours',
+    thunder: 'Le tonnerre gronde',
   },
   span: {
     range: 'de {{start}} à {{end}}',
@@ -76,12 +76,12 @@ export const advice: Translation<'advice'> = {
     },
     later: {
       rain: {
-        likely: 'Pluie probable {{span}}',
-        possible: 'Pluie possible {{span}}',
+        likely: 'Pluie probable plus tard, {{span}}',
+        possible: 'Pluie possible plus tard, {{span}}',
       },
       snow: {
-        likely: 'Neige probable {{span}}',
-        possible: 'Neige possible {{span}}',
+        likely: 'Neige probable plus tard, {{span}}',
+        possible: 'Neige possible plus tard, {{span}}',
       },
     },
     dry: {

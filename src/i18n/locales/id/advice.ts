@@ -76,16 +76,16 @@ export const advice: Translation<'advice'> = {
     },
     later: {
       rain: {
-        likely: 'Kemungkinan besar hujan {{span}}',
-        possible: 'Berpotensi hujan {{span}}',
+        likely: 'Nanti kemungkinan besar hujan, {{span}}',
+        possible: 'Nanti berpotensi hujan, {{span}}',
       },
       snow: {
-        likely: 'Kemungkinan besar bersalju {{span}}',
-        possible: 'Berpotensi turun salju {{span}}',
+        likely: 'Nanti kemungkinan besar bersalju, {{span}}',
+        possible: 'Nanti berpotensi turun salju, {{span}}',
       },
     },
     dry: {
-      today: 'Tidak ada hujan di sisa hari ini',
+      today: 'Tidak akan hujan hari ini',
       tomorrow: 'Tidak hujan malam ini dan besok',
     },
     mostlyDry: {
@@ -209,7 +209,7 @@ export const advice: Translation<'advice'> = {
     at: 'sekitar pukul {{time}}',
     atTomorrow: 'besok sekitar pukul {{time}}',
     peak: {
-      take: 'Peluang tertinggi {{chance}}, {{when}}. Mulai {{take}}, sebaiknya anggap akan terjadi.',
+      take: 'Peluang tertinggi {{chance}}, {{when}}. Jika sudah {{take}} atau lebih, sebaiknya bersiap.',
       maybe:
         'Peluang tertinggi {{chance}}, {{when}}. Bisa saja tetap kering, tetapi mulai {{maybe}} sebaiknya berjaga-jaga.',
       none: 'Peluang tertinggi hanya {{chance}}, {{when}}, di bawah batas {{maybe}} untuk membawa payung.',

@@ -8,9 +8,9 @@ export const advice: Translation<'advice'> = {
       tomorrow: 'Leve o guarda-chuva amanhã',
     },
     maybe: {
-      now: 'Guarda-chuva por precaução',
-      tonight: 'Talvez guarda-chuva esta noite',
-      tomorrow: 'Talvez guarda-chuva amanhã',
+      now: 'Tenha um guarda-chuva à mão',
+      tonight: 'Guarda-chuva à mão esta noite',
+      tomorrow: 'Guarda-chuva à mão amanhã',
     },
     snow: {
       now: 'Agasalhe-se para a neve',
@@ -22,9 +22,9 @@ export const advice: Translation<'advice'> = {
       tonight: 'Pode nevar esta noite',
       tomorrow: 'Pode nevar amanhã',
     },
-    none: 'Dispense o guarda-chuva',
+    none: 'Não precisa de guarda-chuva',
     noneForNow: 'Sem guarda-chuva por enquanto',
-    probablyNone: 'Deve dar para ir sem guarda-chuva',
+    probablyNone: 'Provavelmente não vai chover',
     unknown: 'Sem recomendação no momento',
   },
   falling: {
@@ -33,7 +33,7 @@ export const advice: Translation<'advice'> = {
     heavyRain: 'Está chovendo forte',
     freezingRain: 'Cai chuva congelante',
     snow: 'Está nevando',
-    thunder: 'Tempestade agora',
+    thunder: 'Está trovejando',
   },
   span: {
     range: 'das {{start}} às {{end}}',
@@ -59,7 +59,7 @@ export const advice: Translation<'advice'> = {
     },
     light: '{{reason}}, com pouca intensidade',
     heavy: '{{reason}}, forte em alguns momentos',
-    heavierLater: '{{falling}} e vai apertar',
+    heavierLater: '{{falling}} e vai piorar',
     falling: {
       ends: '{{falling}}; deve parar por volta das {{end}}',
       endsTomorrow: '{{falling}}; deve parar amanhã por volta das {{end}}',
@@ -76,12 +76,12 @@ export const advice: Translation<'advice'> = {
     },
     later: {
       rain: {
-        likely: 'Deve chover {{span}}',
-        possible: 'Pode chover {{span}}',
+        likely: 'Deve chover mais tarde, {{span}}',
+        possible: 'Pode chover mais tarde, {{span}}',
       },
       snow: {
-        likely: 'Deve nevar {{span}}',
-        possible: 'Pode nevar {{span}}',
+        likely: 'Deve nevar mais tarde, {{span}}',
+        possible: 'Pode nevar mais tarde, {{span}}',
       },
     },
     dry: {
@@ -111,16 +111,16 @@ export const advice: Translation<'advice'> = {
       heavyCoat: 'Vista um casaco pesado',
       coat: 'Vista um casaco',
       jacket: 'Vista uma jaqueta',
-      layers: 'Vista um casaquinho leve',
-      tshirt: 'Tempo bom para camiseta',
+      layers: 'Vista um agasalho leve',
+      tshirt: 'Uma camiseta basta',
       lightHot: 'Calor: use roupas leves',
     },
     tomorrow: {
       heavyCoat: 'Amanhã, vista um casaco pesado',
       coat: 'Amanhã, vista um casaco',
       jacket: 'Amanhã, vista uma jaqueta',
-      layers: 'Amanhã, vista um casaquinho leve',
-      tshirt: 'Amanhã é dia de camiseta',
+      layers: 'Amanhã, vista um agasalho leve',
+      tshirt: 'Amanhã, uma camiseta basta',
       lightHot: 'Calor amanhã: use roupas leves',
     },
     layerUp: '{{cue}}. Use camadas: de {{min}} a {{max}}',
@@ -227,8 +227,7 @@ export const advice: Translation<'advice'> = {
     },
     rules: {
       take: 'Leve o guarda-chuva se algum horário chegar a {{take}} ou se houver previsão de {{amount}} em 15 minutos nas próximas 2 horas.',
-      maybe:
-        'Leve um dobrável por precaução se a maior chance ficar entre {{maybe}} e {{maybeMax}}.',
+      maybe: 'Tenha um guarda-chuva à mão se a maior chance ficar entre {{maybe}} e {{maybeMax}}.',
       snow: 'Se a maior parte cair como neve, um aviso de neve substitui o guarda-chuva.',
       none: 'Deixe-o em casa se nenhum horário chegar a {{maybe}}.',
     },
