@@ -36,7 +36,7 @@ export const advice: Translation<'advice'> = {
     thunder: 'Hay tormenta',
   },
   span: {
-    range: 'de {{start}} a {{end}}',
+    range: 'de\u00a0{{start}}\u00a0a\u00a0{{end}}',
     rangeOvernight: 'desde las {{start}} hasta mañana a las {{end}}',
     until: 'hasta las {{end}}',
     untilTomorrow: 'hasta mañana a las {{end}}',

@@ -23,11 +23,11 @@ export const plus: Translation<'plus'> = {
   manage: 'Gestionar suscripción',
   restore: 'Restaurar compras',
   restored: 'Se restauró Plus.',
-  headline: 'El tiempo, con vistas',
+  headline: 'Tu cielo, con las mejores vistas',
   benefits: {
     realistic: {
       title: 'Paisajes realistas',
-      body: 'Seis paisajes con tu sol y tu clima.',
+      body: 'Seis paisajes bajo el cielo de tu zona.',
     },
     dailyMix: {
       title: 'Mix diario',
@@ -46,7 +46,7 @@ export const plus: Translation<'plus'> = {
   subscribeFor: 'Suscribirme por {{price}} al mes',
   startPreview: 'Probar 3 días gratis',
   previewTerms: 'La prueba termina sola y nunca se cobra.',
-  renewalTerms: 'Se renueva cada mes hasta que canceles en tu tienda de apps.',
+  renewalTerms: 'Se renueva cada mes hasta que canceles en la tienda.',
   success: {
     plus: {
       title: 'Ya tienes Plus',

@@ -35,7 +35,7 @@ export const notifications: Translation<'notifications'> = {
     },
   },
   offer: {
-    title: 'Sachez-le avant de sortir',
+    title: 'L’essentiel avant de sortir',
     body: 'Chaque jour à {{time}}, recevez le conseil parapluie et la tenue du jour.',
     accept: 'Activer',
     decline: 'Non merci',

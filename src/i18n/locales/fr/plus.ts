@@ -46,7 +46,7 @@ export const plus: Translation<'plus'> = {
   subscribeFor: 'S’abonner pour {{price}} par mois',
   startPreview: 'Essayer 3 jours gratuitement',
   previewTerms: 'L’essai s’arrête seul et n’est jamais facturé.',
-  renewalTerms: 'Renouvelé chaque mois jusqu’à résiliation dans votre boutique d’applications.',
+  renewalTerms: 'Renouvelé chaque mois, résiliable dans la boutique.',
   success: {
     plus: {
       title: 'Bienvenue dans Plus',

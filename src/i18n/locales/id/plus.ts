@@ -24,7 +24,7 @@ export const plus: Translation<'plus'> = {
   benefits: {
     realistic: {
       title: 'Pemandangan realistis',
-      body: 'Enam lanskap, seturut matahari dan cuacamu.',
+      body: 'Enam lanskap, sesuai matahari dan cuacamu.',
     },
     dailyMix: {
       title: 'Mix Harian',
@@ -43,7 +43,7 @@ export const plus: Translation<'plus'> = {
   subscribeFor: 'Langganan {{price}} per bulan',
   startPreview: 'Coba gratis 3 hari',
   previewTerms: 'Uji coba berakhir sendiri, tanpa tagihan.',
-  renewalTerms: 'Diperpanjang tiap bulan hingga kamu batalkan di toko aplikasi.',
+  renewalTerms: 'Diperpanjang tiap bulan hingga dibatalkan di toko.',
   success: {
     plus: {
       title: 'Selamat datang di Plus',

@@ -23,11 +23,11 @@ export const plus: Translation<'plus'> = {
   manage: 'Gerenciar assinatura',
   restore: 'Restaurar compras',
   restored: 'O Plus foi restaurado.',
-  headline: 'Seu tempo, com vista',
+  headline: 'Seu céu, com a melhor vista',
   benefits: {
     realistic: {
       title: 'Cenários realistas',
-      body: 'Seis paisagens com o seu sol e o seu tempo.',
+      body: 'Seis paisagens sob o céu da sua região.',
     },
     dailyMix: {
       title: 'Mix do dia',
@@ -43,7 +43,7 @@ export const plus: Translation<'plus'> = {
     },
   },
   subscribe: 'Assinar o plano mensal',
-  subscribeFor: 'Assinar por {{price}} por mês',
+  subscribeFor: 'Assinar por {{price}} ao mês',
   startPreview: 'Testar grátis por 3 dias',
   previewTerms: 'O teste termina sozinho e nunca é cobrado.',
   renewalTerms: 'Renova todo mês até você cancelar na loja de apps.',
