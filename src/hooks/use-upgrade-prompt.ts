@@ -34,7 +34,7 @@ export function useUpgradeToast(): void {
     if (endReason === null || isShown || !isAffected || !isFocused) return;
     showToast({
       message: t(`plus.status.${endReason}`),
-      action: { label: t('plus.prompt.action'), onPress: () => router.push('/paywall') },
+      action: { label: t('plus.prompt.action'), onPress: () => router.navigate('/paywall') },
     });
     markUpgradeToastShown().catch(reportSaveFailure);
   }, [endReason, isShown, isAffected, isFocused, t]);

@@ -126,12 +126,12 @@ export function PaywallOffer({ onUnlock }: { onUnlock: () => void }): ReactEleme
         />
         <FooterLink
           label={t('plus.terms.link')}
-          onPress={() => router.push('/terms')}
+          onPress={() => router.navigate('/terms')}
           testID="paywall-terms"
         />
         <FooterLink
           label={t('settings.privacy.title')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
           testID="paywall-privacy"
         />
       </View>

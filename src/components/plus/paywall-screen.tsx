@@ -4,10 +4,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LightStatusBar } from '@/components/layout/light-status-bar';
-import { goBack } from '@/components/layout/navigation';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScenePicker } from '@/components/wallpaper/scene-picker';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useGoBack } from '@/hooks/use-go-back';
 import { useVerification } from '@/hooks/use-verification';
 import { getChosenScene } from '@/services/wallpaper/wallpaper-scene';
 import { useEntitlement } from '@/stores/entitlement-store';
@@ -24,6 +24,7 @@ const PANEL_OVERLAP = 24;
 
 export function PaywallScreen(): ReactElement {
   const { t } = useFormatter();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
   const scene = useWallpaperStore((settings) => getChosenScene('realistic', settings));

@@ -2,15 +2,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { goBack } from '@/components/layout/navigation';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useGoBack } from '@/hooks/use-go-back';
 
 export function PaywallSuccess({ status }: { status: 'plus' | 'preview' }): ReactElement {
   const { t } = useFormatter();
+  const goBack = useGoBack();
   return (
     <View className="gap-3 pb-3">
       <Card accessible role="alert" testID="paywall-success" className="items-center gap-1">

@@ -35,7 +35,7 @@ export function PlusSettings(): ReactElement {
         icon={Sparkles}
         label={title}
         description={detail}
-        onPress={() => router.push('/paywall')}
+        onPress={() => router.navigate('/paywall')}
         testID="settings-plus"
       />
       {isSubscribed && (

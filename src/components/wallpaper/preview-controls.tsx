@@ -92,7 +92,7 @@ export function PlusButton(): ReactElement {
           ? describeTimeLeft(entitlement.lapsesAt - now, t)
           : statusLabel
       }
-      onPress={() => router.push('/paywall')}
+      onPress={() => router.navigate('/paywall')}
       testID="wallpaper-plus"
     />
   );

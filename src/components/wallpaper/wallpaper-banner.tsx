@@ -20,7 +20,7 @@ export function UpgradeBanner(): ReactElement | null {
       icon={Sparkles}
       title={prompt.title}
       description={prompt.body}
-      action={{ label: t('plus.prompt.action'), onPress: () => router.push('/paywall') }}
+      action={{ label: t('plus.prompt.action'), onPress: () => router.navigate('/paywall') }}
     />
   );
 }

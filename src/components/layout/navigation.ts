@@ -1,7 +1,0 @@
-import { router } from 'expo-router';
-
-/** Returns to the previous screen, or to the start if a link opened this one directly. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
