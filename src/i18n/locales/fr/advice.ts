@@ -36,7 +36,7 @@ export const advice: Translation<'advice'> = {
     thunder: 'Le tonnerre gronde',
   },
   span: {
-    range: 'de {{start}} à {{end}}',
+    range: 'de\u00a0{{start}}\u00a0à\u00a0{{end}}',
     rangeOvernight: 'de {{start}} à demain {{end}}',
     until: 'jusqu’à {{end}}',
     untilTomorrow: 'jusqu’à demain {{end}}',

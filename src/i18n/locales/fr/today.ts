@@ -12,7 +12,7 @@ export const today: Translation<'today'> = {
     },
     tomorrow: {
       am: 'Demain matin',
-      pm: 'Demain apr.-midi',
+      pm: 'Demain apr.-m.',
     },
     label: '{{title}}\u00a0: {{condition}}, {{chance}} de risque de pluie',
     passedLabel: '{{title}}, déjà passé\u00a0: {{condition}}, {{chance}} de risque de pluie',

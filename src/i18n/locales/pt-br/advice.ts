@@ -36,7 +36,7 @@ export const advice: Translation<'advice'> = {
     thunder: 'Está trovejando',
   },
   span: {
-    range: 'das {{start}} às {{end}}',
+    range: 'das\u00a0{{start}}\u00a0às\u00a0{{end}}',
     rangeOvernight: 'das {{start}} até amanhã às {{end}}',
     until: 'até as {{end}}',
     untilTomorrow: 'até amanhã às {{end}}',
