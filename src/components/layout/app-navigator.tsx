@@ -35,10 +35,10 @@ export function AppNavigator(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" options={{ animation: 'none' }} />
-        <Stack.Protected guard={!hasPlaces} redirectTo="/today">
+        <Stack.Protected guard={!hasPlaces} redirectTo="(tabs)">
           <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
         </Stack.Protected>
-        <Stack.Protected guard={hasPlaces} redirectTo="/onboarding">
+        <Stack.Protected guard={hasPlaces} redirectTo="onboarding">
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="search" />
           <Stack.Screen name="about" />

@@ -28,13 +28,13 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon={Info}
             label={t('settings.about.title')}
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
             testID="settings-about"
           />
           <ListRow
             icon={ShieldCheck}
             label={t('settings.privacy.title')}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
             testID="settings-privacy"
           />
           <DeleteDataRow />

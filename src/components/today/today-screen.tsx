@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderScene } from '@/components/layout/header-scene';
 import { LightStatusBar } from '@/components/layout/light-status-bar';
 import { useActiveScene } from '@/hooks/use-active-scene';
+import { useUpgradeToast } from '@/hooks/use-upgrade-prompt';
 import type { Place } from '@/services/places/place';
 import { selectPlace } from '@/services/places/places.service';
 import { useNow } from '@/stores/device-store';
@@ -21,6 +22,7 @@ export function TodayScreen({ place }: { place: Place }): ReactElement {
   const places = usePlaces();
   const { forecast } = useForecastEntry(place);
   const scene = useActiveScene(forecast, useNow());
+  useUpgradeToast();
   const insets = useSafeAreaInsets();
   const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
   return (

@@ -11,11 +11,13 @@ import {
 } from '@/services/refresh/refresh.service';
 import { wallpaperSettingsRepo } from '@/services/wallpaper/wallpaper-settings.repo';
 
-import { settingsRepo } from './settings.repo';
+import { settingsRepo, updateSettings } from './settings.repo';
 
 async function deleteRecords(): Promise<void> {
-  await settingsRepo.clear();
-  // The places go first: without them a refresh saves no forecast and starts no verification.
+  // Resetting the language can change the layout direction, which reloads the app on any step but
+  // this one. The settings therefore go last.
+  await updateSettings({ onboardingStep: 'language' });
+  // Without the places, a refresh saves no forecast and starts no verification.
   await placesRepo.clear();
   abortVerifications();
   await forecastRepo.clear();
@@ -23,6 +25,7 @@ async function deleteRecords(): Promise<void> {
   await entitlementRepo.clear();
   await notificationSettingsRepo.clear();
   await notificationLogRepo.clear();
+  await settingsRepo.clear();
 }
 
 /**
