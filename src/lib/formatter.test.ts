@@ -86,6 +86,20 @@ describe('times', () => {
     expect(imperial.formatTime(getTestInstant(time), TEST_UTC_OFFSETS)).toBe(expected);
   });
 
+  it.each([
+    ['ko', '00:00', '오전\u00a00시'],
+    ['ko', '12:00', '낮\u00a012시'],
+    ['ja', '00:00', '午前0時'],
+    ['ja', '12:30', '午後0:30'],
+    ['zh-Hans', '00:00', '凌晨0点'],
+    ['zh-Hans', '12:00', '中午12点'],
+    ['zh-Hans', '23:15', '晚上11:15'],
+  ] as const)('uses the day periods of %s to format %s as %s', (language, time, expected) => {
+    const formatter = buildFormatter({ language, uses24HourClock: false });
+
+    expect(formatter.formatHour(getTestInstant(time), TEST_UTC_OFFSETS)).toBe(expected);
+  });
+
   it('pads the hour on the 24-hour clock', () => {
     expect(metric.formatClockTime(7 * 60)).toBe('07:00');
   });

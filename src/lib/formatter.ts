@@ -100,9 +100,10 @@ export function createFormatter(options: FormatterOptions): Formatter {
   function formatClock(minutesOfDay: number, pattern: 'time' | 'hour'): string {
     const hours = Math.floor(minutesOfDay / MINUTES_PER_HOUR);
     const minutes = padTwoDigits(minutesOfDay % MINUTES_PER_HOUR);
-    if (uses24HourClock) return t(`format.${pattern}24`, { hours: padTwoDigits(hours), minutes });
+    const values = { hourOfDay: hours, minutes };
+    if (uses24HourClock) return t(`format.${pattern}24`, { ...values, hours: padTwoDigits(hours) });
     const period = t(hours < 12 ? 'format.am' : 'format.pm');
-    return t(`format.${pattern}12`, { hours: hours % 12 || 12, minutes, period });
+    return t(`format.${pattern}12`, { ...values, hours: hours % 12 || 12, period });
   }
 
   return {

@@ -27,6 +27,7 @@ export function Text({ variant, className, ...props }: TextProps): ReactElement 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       className={mergeClasses(textVariants({ variant }), className)}
       {...props}
     />

@@ -1,6 +1,6 @@
 import type { Translation } from '@/i18n/translation';
 
-export const format: Translation<'format'> = {
+export const format: Translation<'format'> & { clockHours: string[] } = {
   decimalSeparator: '.',
   percent: '{{value}}%',
   kmh: '{{value}}km/h',
@@ -9,11 +9,19 @@ export const format: Translation<'format'> = {
   mm: '{{value}}mm',
   inches: '{{value}}in',
   time24: '{{hours}}:{{minutes}}',
-  time12: '{{period}}{{hours}}:{{minutes}}',
-  hour24: '{{hours}}時',
-  hour12: '{{period}}{{hours}}時',
+  time12: '$t(format.clockHours.{{hourOfDay}}):{{minutes}}',
+  hour24: '{{hourOfDay}}時',
+  hour12: '$t(format.clockHours.{{hourOfDay}})時',
   am: '午前',
   pm: '午後',
+  // Indexed by hourOfDay. The plain 12-hour form of midnight, 午前12時, can be read as noon.
+  // prettier-ignore
+  clockHours: [
+    '午前0', '午前1', '午前2', '午前3', '午前4', '午前5',
+    '午前6', '午前7', '午前8', '午前9', '午前10', '午前11',
+    '午後0', '午後1', '午後2', '午後3', '午後4', '午後5',
+    '午後6', '午後7', '午後8', '午後9', '午後10', '午後11',
+  ],
   date: '{{month}}{{day}}日 {{weekday}}',
   shortDate: '{{month}}{{day}}日',
   weekdays: {

@@ -1,6 +1,6 @@
 import type { Translation } from '@/i18n/translation';
 
-export const format: Translation<'format'> = {
+export const format: Translation<'format'> & { clockHours: string[] } = {
   decimalSeparator: '.',
   percent: '{{value}}%',
   kmh: '{{value}}km/h',
@@ -9,11 +9,21 @@ export const format: Translation<'format'> = {
   mm: '{{value}}mm',
   inches: '{{value}}in',
   time24: '{{hours}}:{{minutes}}',
-  time12: '{{period}}\u00a0{{hours}}:{{minutes}}',
-  hour24: '{{hours}}시',
-  hour12: '{{period}}\u00a0{{hours}}시',
+  time12: '$t(format.clockHours.{{hourOfDay}}):{{minutes}}',
+  hour24: '{{hourOfDay}}시',
+  hour12: '$t(format.clockHours.{{hourOfDay}})시',
   am: '오전',
   pm: '오후',
+  // Indexed by hourOfDay. The plain 12-hour form of midnight, 오전 12시, can be read as noon.
+  // prettier-ignore
+  clockHours: [
+    '오전\u00a00', '오전\u00a01', '오전\u00a02', '오전\u00a03',
+    '오전\u00a04', '오전\u00a05', '오전\u00a06', '오전\u00a07',
+    '오전\u00a08', '오전\u00a09', '오전\u00a010', '오전\u00a011',
+    '낮\u00a012', '오후\u00a01', '오후\u00a02', '오후\u00a03',
+    '오후\u00a04', '오후\u00a05', '오후\u00a06', '오후\u00a07',
+    '오후\u00a08', '오후\u00a09', '오후\u00a010', '오후\u00a011',
+  ],
   date: '{{month}} {{day}}일 {{weekday}}',
   shortDate: '{{month}}\u00a0{{day}}일',
   weekdays: {

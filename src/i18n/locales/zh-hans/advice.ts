@@ -21,7 +21,7 @@ export const advice: Translation<'advice'> = {
   },
   span: {
     range: '{{start}}至{{end}}',
-    rangeOvernight: '今夜{{start}}至明天{{end}}',
+    rangeOvernight: '{{start}}至明天{{end}}',
     until: '{{end}}前',
     untilTomorrow: '现在至明天{{end}}',
     from: '{{start}}起',
@@ -31,7 +31,7 @@ export const advice: Translation<'advice'> = {
     pairFromNow: '{{first}}及{{second}}',
     pair: '{{first}}及{{second}}',
     onAndOff: '{{span}}断断续续',
-    tonight: '今夜{{span}}',
+    tonight: '{{span}}',
     tomorrow: '明天{{span}}',
   },
   reason: {
@@ -129,7 +129,7 @@ export const advice: Translation<'advice'> = {
       trace: '未来2小时可能有零星小雨',
       starting: '{{time}}左右开始下雨',
       continuing: '未来2小时持续有雨',
-      continuingLight: '未来2小时持续有毛毛雨',
+      continuingLight: '未来2小时持续有小雨',
       onAndOff: '未来2小时雨时下时停',
       easing: '{{time}}左右雨势减弱',
       mayContinue: '雨可能还会下一阵',

@@ -1,6 +1,6 @@
 import type { Translation } from '@/i18n/translation';
 
-export const format: Translation<'format'> = {
+export const format: Translation<'format'> & { clockHours: string[] } = {
   decimalSeparator: '.',
   percent: '{{value}}%',
   kmh: '{{value}}km/h',
@@ -9,11 +9,19 @@ export const format: Translation<'format'> = {
   mm: '{{value}}mm',
   inches: '{{value}}in',
   time24: '{{hours}}:{{minutes}}',
-  time12: '{{period}}{{hours}}:{{minutes}}',
+  time12: '$t(format.clockHours.{{hourOfDay}}):{{minutes}}',
   hour24: '{{hours}}:00',
-  hour12: '{{period}}{{hours}}点',
+  hour12: '$t(format.clockHours.{{hourOfDay}})点',
   am: '上午',
   pm: '下午',
+  // Indexed by hourOfDay. The plain 12-hour form of midnight, 上午12点, can be read as noon.
+  // prettier-ignore
+  clockHours: [
+    '凌晨0', '凌晨1', '凌晨2', '凌晨3', '凌晨4', '凌晨5',
+    '上午6', '上午7', '上午8', '上午9', '上午10', '上午11',
+    '中午12', '下午1', '下午2', '下午3', '下午4', '下午5',
+    '下午6', '晚上7', '晚上8', '晚上9', '晚上10', '晚上11',
+  ],
   date: '{{month}}{{day}}日 {{weekday}}',
   shortDate: '{{month}}{{day}}日',
   weekdays: {

@@ -24,7 +24,7 @@ export const notifications: Translation<'notifications'> = {
   },
   offer: {
     title: '出门前提醒你',
-    body: '每天{{time}}告诉你要不要带伞、该穿什么。',
+    body: '每天{{time}}推送带伞和穿衣建议。',
     accept: '开启',
     decline: '不用了',
     accepted: '已设为{{time}}，可在“设置”中更改时间。',
