@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ProviderCredit } from '@/components/layout/provider-credit';
 import { ScenePicture } from '@/components/layout/scene-picture';
@@ -49,12 +49,14 @@ export function ForecastList({
 
   if (items.length === 0) {
     return (
-      <EmptyState
-        icon={ClockAlert}
-        picture={<ScenePicture />}
-        title={t('forecast.expired.title')}
-        description={t('forecast.expired.description')}
-      />
+      <ScrollView>
+        <EmptyState
+          icon={ClockAlert}
+          picture={<ScenePicture />}
+          title={t('forecast.expired.title')}
+          description={t('forecast.expired.description')}
+        />
+      </ScrollView>
     );
   }
 

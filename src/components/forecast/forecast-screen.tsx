@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ScenePicture } from '@/components/layout/scene-picture';
 import { Screen } from '@/components/layout/screen';
@@ -50,7 +50,9 @@ export function ForecastScreen({ place }: { place: Place }): ReactElement {
     return (
       <Screen title={title} subtitle={placeName}>
         {failure ? (
-          <ForecastUnavailable state={state} picture={<ScenePicture />} />
+          <ScrollView>
+            <ForecastUnavailable state={state} picture={<ScenePicture />} />
+          </ScrollView>
         ) : (
           <ForecastSkeleton />
         )}

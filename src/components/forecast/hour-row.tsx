@@ -38,7 +38,7 @@ export function HourRow({ row, time }: { row: HourlyRow; time: string }): ReactE
       <View className="grow flex-row items-center gap-1">
         <RainMeter probability={row.precipitationProbability} />
         <RainChance probability={row.precipitationProbability} className="min-w-9 text-right" />
-        <Text variant="caption" className="min-w-15 text-right tabular-nums">
+        <Text variant="caption" className="min-w-15 ps-1.5 text-right tabular-nums">
           {wind}
         </Text>
       </View>

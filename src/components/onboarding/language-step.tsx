@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { mergeClasses } from '@/lib/class-names';
 import { changeSettings } from '@/stores/settings-actions';
 
@@ -14,6 +15,7 @@ import { OnboardingLayout } from './onboarding-layout';
 
 export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactElement {
   const { t, language: selectedLanguage } = useFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <OnboardingLayout
       title={t('onboarding.languageTitle')}
@@ -36,7 +38,8 @@ export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactE
               testID={`language-option-${language}`}
               onPress={() => changeSettings({ language })}
               className={mergeClasses(
-                'min-h-12 grow basis-[45%] flex-row items-center gap-1 rounded-xl border border-border bg-card px-3 py-1 active:opacity-70',
+                'min-h-12 grow flex-row items-center gap-1 rounded-xl border border-border bg-card px-3 py-1 active:opacity-70',
+                isLargeText ? 'basis-full' : 'basis-[45%]',
                 isSelected && 'border-primary bg-primary-muted',
               )}
             >

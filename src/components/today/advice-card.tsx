@@ -10,11 +10,13 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Advice } from '@/services/advice/advice';
 import { describeCaution } from '@/services/advice/cautions';
 import { describeOutfit } from '@/services/advice/outfit';
 import type { RainChanceBar } from '@/services/advice/rain-chance-bars';
 import { describeSpoiler } from '@/services/advice/sky-spoiler';
+import type { UmbrellaAdvice } from '@/services/advice/umbrella';
 import { describeHeadline, getVerdictIconId } from '@/services/advice/umbrella-headline';
 import { describeReason } from '@/services/advice/umbrella-reason';
 
@@ -42,6 +44,20 @@ function AdviceLine(props: { icon: ReactNode; text: string; testID: string }): R
   );
 }
 
+function VerdictText(props: { umbrella: UmbrellaAdvice; className?: string }): ReactElement {
+  const formatter = useFormatter();
+  return (
+    <View className={props.className}>
+      <Text variant="headline" maxFontSizeMultiplier={1.6} testID="umbrella-headline">
+        {describeHeadline(props.umbrella, formatter)}
+      </Text>
+      <Text variant="detail" maxFontSizeMultiplier={1.8} testID="umbrella-reason">
+        {describeReason(props.umbrella, formatter)}
+      </Text>
+    </View>
+  );
+}
+
 interface AdviceCardProps {
   advice: Advice;
   isRefreshing: boolean;
@@ -51,6 +67,7 @@ interface AdviceCardProps {
 export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps): ReactElement {
   const { umbrella, rainChanceBars, cautions, outfit, spoiler } = advice;
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const [isExplaining, setIsExplaining] = useState(false);
   const hasVerdict = umbrella.verdict !== null;
 
@@ -58,28 +75,23 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
     <Card className="p-0">
       <Pressable
         role="button"
+        accessible={hasVerdict}
         accessibilityHint={hasVerdict ? formatter.t('today.explainHint') : undefined}
         disabled={!hasVerdict}
         onPress={() => setIsExplaining(true)}
         testID="advice-card"
         className="gap-3 p-4 pb-3 active:opacity-70"
       >
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center justify-between gap-3">
           <VerdictBadge id={getVerdictIconId(umbrella)} size={50} />
-          <View className="flex-1">
-            <Text variant="headline" maxFontSizeMultiplier={1.4} testID="umbrella-headline">
-              {describeHeadline(umbrella, formatter)}
-            </Text>
-            <Text variant="detail" testID="umbrella-reason">
-              {describeReason(umbrella, formatter)}
-            </Text>
-          </View>
+          {!isLargeText && <VerdictText umbrella={umbrella} className="flex-1" />}
           {hasVerdict && (
             <View className="-ms-2 -me-1">
               <Icon icon={ChevronRight} isDirectional />
             </View>
           )}
         </View>
+        {isLargeText && <VerdictText umbrella={umbrella} />}
         {hasVerdict && (
           <BarChart
             bars={rainChanceBars.map(toBar)}

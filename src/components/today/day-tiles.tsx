@@ -8,12 +8,14 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { mergeClasses } from '@/lib/class-names';
 import type { DayTiles } from '@/services/advice/day-tiles';
 import { describeCondition } from '@/services/forecast/weather-code';
 
 function DayTileCard({ tiles, part }: { tiles: DayTiles; part: 'am' | 'pm' }): ReactElement {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { hasPassed, iconId, precipitationProbability, weatherCode } = tiles[part];
   const title = formatter.t(`today.tiles.${tiles.isTomorrow ? 'tomorrow' : 'today'}.${part}`);
   const label = formatter.t(`today.tiles.${hasPassed ? 'passedLabel' : 'label'}`, {
@@ -27,19 +29,19 @@ function DayTileCard({ tiles, part }: { tiles: DayTiles; part: 'am' | 'pm' }): R
       accessible
       aria-label={label}
       className={mergeClasses(
-        'grow basis-[45%] flex-row items-center gap-1 py-2.5 pe-3',
+        'grow flex-row items-center py-2.5 pe-2',
+        isLargeText ? 'basis-full' : 'basis-[45%]',
         hasPassed && 'bg-background',
       )}
     >
       <View className="flex-1">
-        <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-[14px]">
+        <Text variant="caption" className="text-[14px]">
           {title}
         </Text>
         <View className="flex-row items-center gap-1">
           <Icon icon={Droplet} size={14} />
           <RainChance
             variant="headline"
-            maxFontSizeMultiplier={1.3}
             probability={precipitationProbability}
             isMuted={hasPassed}
             testID={`${part}-rain`}
@@ -55,7 +57,7 @@ function DayTileCard({ tiles, part }: { tiles: DayTiles; part: 'am' | 'pm' }): R
 
 export function DayTileRow({ tiles }: { tiles: DayTiles }): ReactElement {
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <DayTileCard tiles={tiles} part="am" />
       <DayTileCard tiles={tiles} part="pm" />
     </View>

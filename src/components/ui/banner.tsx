@@ -17,7 +17,7 @@ interface BannerProps {
   testID?: string;
 }
 
-/** One status row with its recovery action. */
+/** One status row with its recovery action, which moves below the text when it is too wide. */
 export function Banner(props: BannerProps): ReactElement {
   const { icon, title, description, action, className, testID } = props;
   return (
@@ -25,12 +25,12 @@ export function Banner(props: BannerProps): ReactElement {
       role="alert"
       testID={testID}
       className={mergeClasses(
-        'min-h-12 flex-row items-center gap-3 rounded-xl bg-warning-muted px-4',
+        'min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl bg-warning-muted px-4',
         className,
       )}
     >
       <Icon icon={icon} color="warning" />
-      <View className="flex-1 py-2">
+      <View accessible className="min-w-1/2 flex-1 py-2">
         <Text variant="detail" className="font-semibold text-foreground">
           {title}
         </Text>
@@ -41,7 +41,7 @@ export function Banner(props: BannerProps): ReactElement {
           role="button"
           disabled={action.isBusy}
           onPress={action.onPress}
-          className="min-h-11 max-w-[36%] min-w-11 items-end justify-center active:opacity-60"
+          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
         >
           {action.isBusy ? (
             <Spinner color="warning" />
