@@ -74,3 +74,29 @@ test('the 21st place gets a message', async ({ app, page }) => {
 
   await expect(page.getByTestId('limit-message')).toContainText('20 places');
 });
+
+test('the tabs respond while the Undo toast is shown', async ({ app, page }) => {
+  await app.open({ places: ['Seoul', 'Tokyo'], path: '/places' });
+  await swipeSideways(page, getRow(page, 'Tokyo'), 'left');
+  await page.getByTestId('toast').waitFor();
+
+  await page.getByTestId('tab-forecast').click();
+
+  await expect(page.getByTestId('forecast-section-days')).toBeVisible();
+  await expect(page.getByTestId('toast')).toBeVisible();
+});
+
+test('a swipe with a mouse does not open the place', async ({ app, page }) => {
+  await app.open({ places: ['Seoul', 'Tokyo'], path: '/places' });
+  const row = getRow(page, 'Tokyo');
+
+  await row.dragTo(row, {
+    sourcePosition: { x: 280, y: 40 },
+    targetPosition: { x: 60, y: 40 },
+    steps: 12,
+    force: true,
+  });
+
+  await expect(page.getByTestId('place-row')).toHaveText([/Seoul/]);
+  await expect(page).toHaveURL(/places/);
+});

@@ -30,3 +30,12 @@ defineScreenshot('places-location-blocked', async ({ app, page }) => {
   await page.getByTestId('location-switch').click();
   await page.getByTestId('location-message').waitFor();
 });
+
+defineScreenshot('places-location-revoked', async ({ app, page }) => {
+  await app.open({ places: ['Tokyo'], path: '/places' });
+  await page.getByTestId('location-switch').click();
+  await expect(page.getByTestId('place-row')).toHaveCount(2);
+  await app.setFakes({ locationScript: 'blocked' });
+  await app.relaunch('/places');
+  await page.getByTestId('location-message').waitFor();
+});

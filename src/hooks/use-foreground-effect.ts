@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Runs `effect` on mount and each time the app returns to the foreground. */
+/** Runs `effect` on a mount in the foreground, and each time the app returns there. */
 export function useForegroundEffect(effect: () => void): void {
   const runEffect = useEffectEvent(effect);
   useEffect(() => {
-    runEffect();
+    // iOS mounts the screens when it launches the app for a background task.
+    if (AppState.currentState !== 'background') runEffect();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') runEffect();
     });

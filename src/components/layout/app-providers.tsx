@@ -15,15 +15,17 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const isDark = useUniwind().theme === 'dark';
   const isRightToLeft = useIsRightToLeft();
   const background = useColor('background');
+  const direction = isRightToLeft ? 'rtl' : 'ltr';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useLayoutEffect(() => Uniwind.setTheme(themeSetting), [themeSetting]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+    // `direction` follows the language during onboarding, before the native direction is changed.
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background, direction }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <LayoutDirection rtl={isRightToLeft}>
-        <LocaleProvider direction={isRightToLeft ? 'rtl' : 'ltr'}>
+        <LocaleProvider direction={direction}>
           <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
             <SafeAreaProvider>{children}</SafeAreaProvider>
           </ThemeProvider>

@@ -1,32 +1,33 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
 import { SECOND_MS } from '@/constants/durations';
-import { hideToast, useToastStore } from '@/stores/toast-store';
+import { hideToast, useToastStore, type Toast } from '@/stores/toast-store';
 
 const TOAST_DURATION_MS = 7 * SECOND_MS;
 const TAB_BAR_CLEARANCE = 76;
 
-export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+const styles = StyleSheet.create({
+  host: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'box-none' },
+});
+
+function ToastView({ toast }: { toast: Toast }): ReactElement {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   const { message, action } = toast;
   return (
     <View
       testID="toast"
-      className="absolute inset-x-3 min-h-12 flex-row items-center rounded-xl bg-foreground"
-      style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE }}
+      className="mx-3 min-h-12 flex-row items-center rounded-xl border border-background bg-foreground"
+      style={{ marginBottom: insets.bottom + TAB_BAR_CLEARANCE }}
     >
       <Text variant="detail" className="flex-1 px-4 py-3 text-background">
         {message}
@@ -47,5 +48,15 @@ export function ToastHost(): ReactElement | null {
         </Pressable>
       )}
     </View>
+  );
+}
+
+/** Keeps the toast above the keyboard, which opens with Search when the last place is deleted. */
+export function ToastHost(): ReactElement {
+  const toast = useToastStore((state) => state.toast);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      {toast && <ToastView toast={toast} />}
+    </KeyboardAvoidingView>
   );
 }

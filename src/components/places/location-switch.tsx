@@ -8,10 +8,16 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useCurrentLocation, type SaveFailure } from '@/hooks/use-current-location';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLocationPermission } from '@/hooks/use-location-permission';
 import { isCurrentLocation } from '@/services/places/place';
 import { deletePlaceWithUndo } from '@/stores/place-actions';
 import { usePlaces } from '@/stores/places-store';
 import { reportSaveFailure } from '@/stores/toast-store';
+
+/** Without the permission, which can expire, the current location stays where it last was. */
+function RevokedPermissionMessage(): ReactElement | null {
+  return useHasLocationPermission() ? null : <SearchMessage failure="blocked" />;
+}
 
 export function LocationSwitch(): ReactElement {
   const { t } = useFormatter();
@@ -27,7 +33,7 @@ export function LocationSwitch(): ReactElement {
 
   function openSearch(): void {
     setFailure(undefined);
-    router.push('/search');
+    router.navigate('/search');
   }
 
   return (
@@ -42,6 +48,7 @@ export function LocationSwitch(): ReactElement {
           testID="location-switch"
         />
       </ListGroup>
+      {currentLocation && <RevokedPermissionMessage />}
       {failure && <SearchMessage failure={failure} />}
       {failure && failure !== 'limitReached' && (
         <Button variant="secondary" label={t('onboarding.searchCity')} onPress={openSearch} />

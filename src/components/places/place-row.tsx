@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { isCurrentLocation, type Place } from '@/services/places/place';
 import { movePlace, selectPlace } from '@/services/places/places.service';
 import { deletePlaceWithUndo } from '@/stores/place-actions';
-import { usePlacesStore } from '@/stores/places-store';
+import { usePlaces } from '@/stores/places-store';
 import { reportSaveFailure } from '@/stores/toast-store';
 
 import { PlaceCard } from './place-card';
@@ -26,10 +26,15 @@ function DragHandle({ isPinned }: { isPinned: boolean }): ReactElement {
   );
 }
 
+function isMovable(place: Place | undefined): boolean {
+  return place !== undefined && !isCurrentLocation(place);
+}
+
 /** A place with its gestures, and the same actions for screen readers. */
 export function PlaceRow({ place }: { place: Place }): ReactElement {
   const { t } = useFormatter();
-  const index = usePlacesStore((state) => state.places.findIndex(({ id }) => id === place.id));
+  const places = usePlaces();
+  const index = places.findIndex(({ id }) => id === place.id);
   const isPinned = isCurrentLocation(place);
 
   const openPlace = (): Promise<void> =>
@@ -40,13 +45,15 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
     run: () => deletePlaceWithUndo(place),
   };
   const moveActions = [
-    {
-      name: 'moveUp',
-      label: t('places.moveUp'),
-      run: () => movePlace(place.id, Math.max(0, index - 1)),
-    },
-    { name: 'moveDown', label: t('places.moveDown'), run: () => movePlace(place.id, index + 1) },
-  ];
+    { name: 'moveUp', label: t('places.moveUp'), targetIndex: index - 1 },
+    { name: 'moveDown', label: t('places.moveDown'), targetIndex: index + 1 },
+  ]
+    .filter(({ targetIndex }) => isMovable(places[targetIndex]))
+    .map(({ name, label, targetIndex }) => ({
+      name,
+      label,
+      run: () => movePlace(place.id, targetIndex),
+    }));
   const actions = isPinned ? [deleteAction] : [...moveActions, deleteAction];
 
   return (

@@ -45,7 +45,7 @@ export function PlacesScreen(): ReactElement {
           icon={Plus}
           color="primary-foreground"
           label={t('places.add')}
-          onPress={() => router.push('/search')}
+          onPress={() => router.navigate('/search')}
           testID="places-add"
           className="bg-primary"
         />

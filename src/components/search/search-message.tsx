@@ -1,7 +1,7 @@
 import ListX from 'lucide-react-native/icons/list-x';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -11,13 +11,20 @@ import { MAX_PLACE_COUNT } from '@/services/places/place';
 /** Says why the current location or a city was not saved. */
 export function SearchMessage({ failure }: { failure: SaveFailure }): ReactElement {
   const { t } = useFormatter();
+  const title =
+    failure === 'limitReached'
+      ? t('search.limitReached.title', { limit: MAX_PLACE_COUNT })
+      : t(`search.location.${failure}.title`);
+
+  // Unlike a browser, a phone does not speak a view with the alert role when it appears.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   if (failure === 'limitReached') {
     return (
       <Banner
         testID="limit-message"
         icon={ListX}
-        title={t('search.limitReached.title', { limit: MAX_PLACE_COUNT })}
+        title={title}
         description={t('search.limitReached.description')}
       />
     );
@@ -31,7 +38,7 @@ export function SearchMessage({ failure }: { failure: SaveFailure }): ReactEleme
     <Banner
       testID="location-message"
       icon={LocateOff}
-      title={t(`search.location.${failure}.title`)}
+      title={title}
       description={t(`search.location.${failure}.description`)}
       action={failure === 'blocked' ? settingsAction : undefined}
     />

@@ -58,7 +58,7 @@ export function SearchScreen({ initialFailure, onBack, onSaved }: SearchScreenPr
             <SearchMessage failure={failure} />
           </View>
         )}
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View className="gap-3 p-3" style={{ paddingBottom: insets.bottom + 12 }}>
             {state.status === 'tooShort' && !hasCurrentLocation && (
               <ListGroup>

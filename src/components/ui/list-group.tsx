@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './card';
@@ -21,7 +21,7 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactEle
       )}
       <Card className="overflow-hidden p-0">
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View className="ms-4 h-px bg-border" />}
             {row}
           </Fragment>

@@ -90,6 +90,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
       <GestureHandlerRootView style={{ flex: 1, justifyContent: 'flex-end' }}>
         <Pressable
           aria-hidden
+          accessible={false}
           className="absolute inset-0 bg-black/50"
           onPress={panelProps.onClose}
         />
