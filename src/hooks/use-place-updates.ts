@@ -22,8 +22,8 @@ export function usePlaceUpdates(): void {
   useEffect(() => {
     if (!isOnline) return undefined;
     const controller = new AbortController();
-    // After a failure the old names stay until the next launch or reconnection.
-    translatePlaceNames(language, controller.signal).catch(() => undefined);
+    // A name that cannot be fetched stays until the next launch or reconnection.
+    translatePlaceNames(language, controller.signal).catch(reportSaveFailure);
     return () => controller.abort();
   }, [language, isOnline]);
 }

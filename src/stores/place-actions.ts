@@ -1,22 +1,22 @@
 import { forecastRepo } from '@/services/forecast/forecast.repo';
 import { MAX_PLACE_COUNT, type Place } from '@/services/places/place';
 import { getPlaceName } from '@/services/places/place-name';
-import { deletePlace, savePlace } from '@/services/places/places.service';
+import { deletePlace, insertPlace } from '@/services/places/places.service';
 import { updateSettings } from '@/services/settings/settings.repo';
 
 import { useDisplayStore } from './display-store';
 import { usePlacesStore } from './places-store';
 import { reportSaveFailure, showToast } from './toast-store';
 
-/** Deletes `place` and offers Undo, which restores its index and its cached forecast. */
+/** Deletes `place` and offers Undo, which restores its index, its selection and its cached forecast. */
 export async function deletePlaceWithUndo(place: Place): Promise<void> {
   const { t } = useDisplayStore.getState().formatter;
-  const { places } = usePlacesStore.getState();
+  const { places, selectedPlaceId } = usePlacesStore.getState();
   const index = places.findIndex(({ id }) => id === place.id);
   const forecast = await forecastRepo.read(place);
 
   async function restorePlace(): Promise<void> {
-    const outcome = await savePlace(place, index);
+    const outcome = await insertPlace(place, { index, isSelected: selectedPlaceId === place.id });
     if (outcome === 'limitReached') {
       showToast({ message: t('search.limitReached.title', { limit: MAX_PLACE_COUNT }) });
     } else if (forecast) {

@@ -28,6 +28,9 @@ export const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
 });
 
+/** A missing or malformed `Age` header counts as 0. */
+const ageSchema = z.coerce.number().nonnegative().catch(0);
+
 interface ValidatedResponse<Body> {
   body: Body;
   /** The `Age` header: seconds since the server called the provider. */
@@ -42,7 +45,7 @@ export async function getValidated<Body>(
 ): Promise<ValidatedResponse<Body>> {
   try {
     const response = await apiClient.get<unknown>(path, config);
-    return { body: schema.parse(response.data), ageSeconds: Number(response.headers.age ?? 0) };
+    return { body: schema.parse(response.data), ageSeconds: ageSchema.parse(response.headers.age) };
   } catch (error) {
     throw new RequestError(isAxiosError(error) && !error.response ? 'offline' : 'server', error);
   }

@@ -46,6 +46,14 @@ test('dates the forecast by the Age header', async () => {
   expect(fetchedAt).toBe(getTestInstant('08:50'));
 });
 
+test('dates the forecast now when the Age header is malformed', async () => {
+  stubApi(() => ({ data, headers: { age: '600, 12' } }));
+
+  const { fetchedAt } = await refreshForecast(place, dependencies);
+
+  expect(fetchedAt).toBe(getTestInstant('09:00'));
+});
+
 test('makes one request for concurrent refreshes of a place', async () => {
   const requests = stubApi(() => ({ data }));
 

@@ -10,6 +10,7 @@ import { placesRepo } from './places.repo';
 import {
   deletePlace,
   findPlaceOrFirst,
+  insertPlace,
   movePlace,
   replacePlace,
   savePlace,
@@ -68,7 +69,7 @@ test('moves no city above the current location', async () => {
 test('restores a deleted place at its index', async () => {
   await savePlaces('a', 'c');
 
-  await savePlace(buildPlace({ id: 'b' }), 1);
+  await insertPlace(buildPlace({ id: 'b' }), { index: 1, isSelected: false });
 
   expect(await readIds()).toEqual(['a', 'b', 'c']);
 });
@@ -126,5 +127,20 @@ test('renames a saved city in the new language', async () => {
 
   expect((await placesRepo.read()).places).toMatchObject([
     { name: 'Vienna', localName: 'Wien', nameLanguage: 'de' },
+  ]);
+});
+
+test('renames the other cities when the request for one fails', async () => {
+  await savePlaces('1', '2');
+  stubApi(({ url }) => {
+    if (url === '/v1/places/1') throw new Error('Not found');
+    return { data: { ...buildPlace(), id: 2, localName: 'Wien', country: null, timezone: null } };
+  });
+
+  await translatePlaceNames('de', new AbortController().signal);
+
+  expect((await placesRepo.read()).places).toMatchObject([
+    { localName: 'Vienna' },
+    { localName: 'Wien' },
   ]);
 });

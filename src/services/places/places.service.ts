@@ -40,17 +40,25 @@ function moveToIndex(places: Place[], place: Place, index: number): Place[] {
   return pinCurrentLocation([...others.slice(0, index), place, ...others.slice(index)]);
 }
 
-/** Saves `place` at `index` (by default last) and selects it. A saved place keeps its index. */
-export async function savePlace(place: Place, index = MAX_PLACE_COUNT): Promise<SaveOutcome> {
+/** Saves `place` at `index`, unless it is saved already: then it keeps its index. */
+export async function insertPlace(
+  place: Place,
+  { index, isSelected }: { index: number; isSelected: boolean },
+): Promise<SaveOutcome> {
   const saved = await placesRepo.update((current) => {
     const savedIndex = current.places.findIndex(({ id }) => id === place.id);
     if (savedIndex === -1 && current.places.length >= MAX_PLACE_COUNT) return current;
     return {
       places: moveToIndex(current.places, place, savedIndex === -1 ? index : savedIndex),
-      selectedPlaceId: place.id,
+      selectedPlaceId: isSelected ? place.id : current.selectedPlaceId,
     };
   });
   return saved.places.includes(place) ? 'saved' : 'limitReached';
+}
+
+/** Saves `place` last and selects it. */
+export function savePlace(place: Place): Promise<SaveOutcome> {
+  return insertPlace(place, { index: MAX_PLACE_COUNT, isSelected: true });
 }
 
 /** Replaces the saved place that has the id of `place`. A deleted place stays deleted. */
@@ -85,14 +93,19 @@ export async function deletePlace(placeId: string): Promise<void> {
   await forecastRepo.delete(placeId);
 }
 
-/** Fetches the name in `language` of each saved city that has another. Rejects at the first failure. */
+/** Fetches the name in `language` of each saved city that has another. */
 export async function translatePlaceNames(language: Language, signal: AbortSignal): Promise<void> {
   const { places } = await placesRepo.read();
   const untranslated = places.filter(
     (place) => !isCurrentLocation(place) && place.nameLanguage !== language,
   );
   for (const place of untranslated) {
-    const { localName, admin1 } = await fetchPlace(place.id, language, signal);
-    await replacePlace({ ...place, localName, admin1, nameLanguage: language });
+    // A city that the provider no longer knows keeps its name and does not block the others.
+    const result = await fetchPlace(place.id, language, signal).catch(() => null);
+    if (signal.aborted) return;
+    if (result) {
+      const { localName, admin1 } = result;
+      await replacePlace({ ...place, localName, admin1, nameLanguage: language });
+    }
   }
 }
