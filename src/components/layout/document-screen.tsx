@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { Text } from '@/components/ui/text';
+import { useGoBack } from '@/hooks/use-go-back';
 
-import { goBack } from './navigation';
 import { Screen } from './screen';
 import { ScreenScrollView } from './screen-scroll-view';
 
@@ -15,6 +15,7 @@ interface DocumentScreenProps {
 
 /** A screen of titled paragraphs. */
 export function DocumentScreen({ title, sections }: DocumentScreenProps): ReactElement {
+  const goBack = useGoBack();
   return (
     <Screen title={title} onBack={goBack}>
       <ScreenScrollView>

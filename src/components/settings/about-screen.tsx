@@ -4,7 +4,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 
-import { goBack } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/screen';
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view';
 import { Card } from '@/components/ui/card';
@@ -14,6 +13,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { CAMS_URL, DATA_LICENCE_URL, GEONAMES_URL, OPEN_METEO_URL } from '@/constants/links';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useGoBack } from '@/hooks/use-go-back';
 
 const CREDITS = [
   { key: 'weather', name: 'Open-Meteo.com', url: OPEN_METEO_URL },
@@ -24,6 +24,7 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useFormatter();
+  const goBack = useGoBack();
   return (
     <Screen title={t('settings.about.title')} onBack={goBack}>
       <ScreenScrollView>

@@ -57,7 +57,7 @@ export function PlaceTitle({ place }: { place: Place }): ReactElement {
         icon={CirclePlus}
         color="white"
         label={t('places.add')}
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
         testID="today-add-place"
         className="-ms-2"
       />
