@@ -24,6 +24,7 @@ export default defineConfig({
     // Software rendering of the animated scene would otherwise take most of the processor.
     { name: 'flows', testDir: 'e2e/flows', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'store', testDir: 'e2e/store', use: { contextOptions: { reducedMotion: 'reduce' } } },
     {
       name: 'bench',
       testDir: 'bench/app',

@@ -13,7 +13,7 @@ export interface Variant {
 
 const variantNameSchema = z.enum(['light', 'dark', ...LANGUAGES]);
 
-function getDeviceLocale(language: Language): string {
+export function getDeviceLocale(language: Language): string {
   return language === 'en' ? 'en-GB' : new Intl.Locale(language).maximize().baseName;
 }
 
