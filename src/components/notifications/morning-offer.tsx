@@ -7,7 +7,9 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useServices } from '@/hooks/use-services';
+import { mergeClasses } from '@/lib/class-names';
 import {
   changeNotificationSettings,
   enableNotification,
@@ -20,8 +22,10 @@ export function MorningOffer(): ReactElement | null {
   const { t, formatClockTime } = useFormatter();
   const { notifications } = useServices();
   const { morning, morningMinutes, isOfferAnswered } = useNotificationSettingsStore();
+  const isLargeText = useIsLargeText();
   if (morning || isOfferAnswered) return null;
   const time = formatClockTime(morningMinutes);
+  const buttonClasses = mergeClasses('min-h-11 px-3 py-2', isLargeText ? 'w-full' : 'flex-1');
 
   async function acceptOffer(): Promise<void> {
     if (await enableNotification('morning', notifications)) {
@@ -37,26 +41,26 @@ export function MorningOffer(): ReactElement | null {
 
   return (
     <Card testID="morning-offer" className="gap-3">
-      <View accessible className="flex-row items-center gap-3.5">
+      <View accessible className="flex-row flex-wrap items-center gap-3.5">
         <View className="size-12 items-center justify-center rounded-full bg-primary-muted">
           <Icon icon={Sunrise} size={22} color="primary" />
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className={isLargeText ? 'w-full gap-0.5' : 'flex-1 gap-0.5'}>
           <Text variant="heading">{t('notifications.offer.title')}</Text>
           <Text variant="detail">{t('notifications.offer.body', { time })}</Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="plain"
-          className="min-h-11 flex-1 px-3 py-2"
+          className={buttonClasses}
           label={t('notifications.offer.decline')}
           onPress={() => changeNotificationSettings({ isOfferAnswered: true })}
           testID="morning-offer-decline"
         />
         <Button
           variant="secondary"
-          className="min-h-11 flex-1 px-3 py-2"
+          className={buttonClasses}
           label={t('notifications.offer.accept')}
           onPress={() => void acceptOffer()}
           testID="morning-offer-accept"
