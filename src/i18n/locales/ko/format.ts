@@ -10,7 +10,7 @@ export const format: Translation<'format'> & { clockHours: string[] } = {
   inches: '{{value}}in',
   time24: '{{hours}}:{{minutes}}',
   time12: '$t(format.clockHours.{{hourOfDay}}):{{minutes}}',
-  hour24: '{{hourOfDay}}시',
+  hour24: '{{hours}}시',
   hour12: '$t(format.clockHours.{{hourOfDay}})시',
   am: '오전',
   pm: '오후',
