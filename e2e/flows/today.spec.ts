@@ -51,3 +51,11 @@ test('the verdict and both tiles are in view without scrolling', async ({ app, p
   await expect(page.getByTestId('umbrella-headline')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('pm-rain')).toBeInViewport({ ratio: 1 });
 });
+
+test('the card speaks the chance of each hour', async ({ app, page }) => {
+  const spell = { from: '20:00', to: '21:00', weatherCode: 61, precipitationProbability: 70 };
+
+  await app.open({ places: ['Seoul'], time: '19:10', weather: { spells: [spell] } });
+
+  await expect(page.getByTestId('advice-card')).toHaveAccessibleName(/19:00, 0%\. 20:00, 70%$/);
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { SECOND_MS } from '@/constants/durations';
 import { hideToast, useToastStore, type Toast } from '@/stores/toast-store';
 
 const TOAST_DURATION_MS = 7 * SECOND_MS;
+/** Reaching the action takes many swipes with a screen reader. */
+const SCREEN_READER_DURATION_MS = 30 * SECOND_MS;
 const TAB_BAR_CLEARANCE = 76;
 
 const styles = StyleSheet.create({
@@ -15,12 +17,19 @@ const styles = StyleSheet.create({
 
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const insets = useSafeAreaInsets();
+  const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) =>
+      setDurationMs(isEnabled && toast.action ? SCREEN_READER_DURATION_MS : TOAST_DURATION_MS),
+    );
   }, [toast]);
+
+  useEffect(() => {
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, durationMs]);
 
   const { message, action } = toast;
   return (

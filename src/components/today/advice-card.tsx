@@ -70,12 +70,22 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
   const isLargeText = useIsLargeText();
   const [isExplaining, setIsExplaining] = useState(false);
   const hasVerdict = umbrella.verdict !== null;
+  const formatHour = (instant: number): string =>
+    formatter.formatHour(instant, umbrella.window.utcOffsets);
+  const spokenLabel = [
+    describeHeadline(umbrella, formatter),
+    describeReason(umbrella, formatter),
+    ...rainChanceBars.map(
+      (bar) => `${formatHour(bar.time)}, ${formatter.formatPercent(bar.probability)}`,
+    ),
+  ].join('. ');
 
   return (
     <Card className="p-0">
       <Pressable
         role="button"
         accessible={hasVerdict}
+        aria-label={hasVerdict ? spokenLabel : undefined}
         accessibilityHint={hasVerdict ? formatter.t('today.explainHint') : undefined}
         disabled={!hasVerdict}
         onPress={() => setIsExplaining(true)}
@@ -97,7 +107,7 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
             bars={rainChanceBars.map(toBar)}
             maxHeight={42}
             endsAt={umbrella.window.endsAt}
-            formatLabel={(instant) => formatter.formatHour(instant, umbrella.window.utcOffsets)}
+            formatLabel={formatHour}
           />
         )}
       </Pressable>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { WeatherIcon } from '@/components/icons/weather-icon';
 import { SceneText } from '@/components/ui/scene-text';
@@ -11,15 +11,14 @@ import { getConditionsAt, getDailyRow } from '@/services/forecast/forecast-rows'
 import { describeCondition, getWeatherIconId } from '@/services/forecast/weather-code';
 import { useNow } from '@/stores/device-store';
 
-/** Below this window height the scene has too little open sky for the full-size temperature. */
-const MIN_FULL_SIZE_HEIGHT = 740;
+import { useHeaderLayout } from './use-header-layout';
 
 /** Empty once the forecast has run out, so that old weather never shows as current. */
 export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactElement | null {
   const formatter = useFormatter();
   const { t, formatTemperature } = formatter;
   const now = useNow();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const { isCompact } = useHeaderLayout();
   const conditions = getConditionsAt(forecast, now);
   if (!conditions) return null;
 

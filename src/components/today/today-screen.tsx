@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type ScaledSize } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderScene } from '@/components/layout/header-scene';
@@ -15,17 +15,7 @@ import { reportSaveFailure } from '@/stores/toast-store';
 
 import { PlacePager } from './place-pager';
 import { TodayPage } from './today-page';
-
-const SCENE_HEIGHT_FRACTION = 0.45;
-const HEADER_TEXT_HEIGHT = 172;
-/** A scene is scaled to the width, so its skyline stands this fraction of the width above the panel. */
-const SKYLINE_HEIGHT_FRACTION = 0.42;
-
-/** Grows on a short or wide screen, so that the header's text stays over open sky. */
-function getSceneHeight({ width, height }: ScaledSize, topInset: number): number {
-  const minHeight = topInset + HEADER_TEXT_HEIGHT + width * SKYLINE_HEIGHT_FRACTION;
-  return Math.round(Math.max(height * SCENE_HEIGHT_FRACTION, minHeight));
-}
+import { useHeaderLayout } from './use-header-layout';
 
 export function TodayScreen({ place }: { place: Place }): ReactElement {
   const places = usePlaces();
@@ -33,7 +23,7 @@ export function TodayScreen({ place }: { place: Place }): ReactElement {
   const scene = useActiveScene(forecast, useNow());
   useUpgradeToast();
   const insets = useSafeAreaInsets();
-  const sceneHeight = getSceneHeight(useWindowDimensions(), insets.top);
+  const { sceneHeight } = useHeaderLayout();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <LightStatusBar />

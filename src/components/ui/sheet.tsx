@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -78,6 +79,14 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): R
 
 /** A bottom sheet. It closes on its button, the backdrop, a downward drag and Android's back. */
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
+  const { onClose } = panelProps;
+  const isFocused = useIsFocused();
+
+  // A tap on a notification or the widget can leave the screen that owns the sheet.
+  useEffect(() => {
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
+
   return (
     <Modal
       transparent
@@ -85,14 +94,14 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement {
       navigationBarTranslucent
       animationType="fade"
       visible={isOpen}
-      onRequestClose={panelProps.onClose}
+      onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1, justifyContent: 'flex-end' }}>
         <Pressable
           aria-hidden
           accessible={false}
           className="absolute inset-0 bg-black/50"
-          onPress={panelProps.onClose}
+          onPress={onClose}
         />
         <SheetPanel {...panelProps} />
       </GestureHandlerRootView>

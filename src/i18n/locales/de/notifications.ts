@@ -44,7 +44,7 @@ export const notifications: Translation<'notifications'> = {
   },
   settings: {
     title: 'Mitteilungen',
-    morning: { label: 'Morgenmitteilung', description: 'Der Schirmtipp für deinen ersten Ort' },
+    morning: { label: 'Mitteilung am Morgen', description: 'Der Schirmtipp für deinen ersten Ort' },
     time: 'Uhrzeit',
     saveTime: 'Speichern',
     preview: 'Vorschau',
