@@ -13,6 +13,7 @@ test('a day in the midnight sun says that the sun does not set', async ({ app, p
   await app.open({ places: ['Tromsø'], date: '2026-06-21', path: '/forecast' });
 
   await page.getByTestId('forecast-section-days').click();
+  await expect(page.getByTestId('day-row').nth(6)).toBeInViewport();
   await page.getByTestId('day-row').first().click();
 
   await expect(page.getByTestId('day-details')).toContainText('The sun does not set');

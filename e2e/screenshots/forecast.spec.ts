@@ -1,3 +1,4 @@
+import { expect } from '../support/fixtures';
 import { defineScreenshot } from '../support/screenshots';
 
 defineScreenshot('forecast-hours', async ({ app, page }) => {
@@ -14,6 +15,7 @@ for (const { name, places, date } of WEEK_CASES) {
   defineScreenshot(`forecast-${name}`, async ({ app, page }) => {
     await app.open({ places, date, path: '/forecast' });
     await page.getByTestId('forecast-section-days').click();
+    await expect(page.getByTestId('day-row').nth(6)).toBeInViewport();
     await page.getByTestId('day-row').nth(1).click();
     await page.getByTestId('day-details').waitFor();
   });

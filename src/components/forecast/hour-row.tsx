@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { HourlyRow } from '@/services/forecast/forecast';
 import { describeCondition, getWeatherIconId } from '@/services/forecast/weather-code';
 
+import { HourLabel } from './hour-label';
 import { RainChance } from './rain-chance';
 import { RainMeter } from './rain-meter';
 
@@ -29,7 +30,7 @@ export function HourRow({ row, time }: { row: HourlyRow; time: string }): ReactE
       className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-3 py-2"
     >
       <View className="flex-row items-center gap-2">
-        <Text className="min-w-13 text-[15px] tabular-nums">{time}</Text>
+        <HourLabel time={time} />
         <WeatherIcon id={getWeatherIconId(row.weatherCode, row.isDay)} size={30} />
         <Text variant="heading" className="min-w-9 text-right tabular-nums">
           {temperature}

@@ -30,12 +30,21 @@ export function AirQualityCard({ airQuality }: { airQuality: AirQuality }): Reac
       title={formatter.t('today.airQuality', { band: label })}
       body={guidance}
       badge={
-        <View
-          className="size-12 items-center justify-center rounded-full border-4"
-          style={{ borderColor: BAND_COLORS[airQuality.band] }}
-        >
-          <Text variant="heading" maxFontSizeMultiplier={1.1} className="text-[15px]">
-            {formatter.formatInteger(airQuality.index)}
+        <View className="items-center gap-0.5">
+          <View
+            className="size-12 items-center justify-center rounded-full border-4"
+            style={{ borderColor: BAND_COLORS[airQuality.band] }}
+          >
+            <Text variant="heading" maxFontSizeMultiplier={1.1} className="text-[15px]">
+              {formatter.formatInteger(airQuality.index)}
+            </Text>
+          </View>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            className="text-[11px] leading-[14px]"
+          >
+            US AQI
           </Text>
         </View>
       }

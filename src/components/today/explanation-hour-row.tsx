@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HourLabel } from '@/components/forecast/hour-label';
 import { RainChance } from '@/components/forecast/rain-chance';
 import { RainMeter } from '@/components/forecast/rain-meter';
 import { WeatherIcon } from '@/components/icons/weather-icon';
@@ -26,7 +27,7 @@ export function ExplanationHourRow({ hour }: { hour: ExplainedHour }): ReactElem
         </Text>
       )}
       <View className="flex-row flex-wrap items-center gap-x-2.5">
-        <Text className="min-w-13 text-[15px] tabular-nums">{time}</Text>
+        <HourLabel time={time} />
         <WeatherIcon id={hour.iconId} size={26} />
         <RainMeter probability={hour.probability} />
         <RainChance probability={hour.probability} className="min-w-9 text-right" />

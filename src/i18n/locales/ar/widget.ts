@@ -3,8 +3,8 @@ import type { Translation } from '@/i18n/translation';
 export const widget: Translation<'widget'> = {
   am: 'صباحًا',
   pm: 'بعد الظهر',
-  tomorrowAm: 'صباح الغد',
-  tomorrowPm: 'ظهر الغد',
+  tomorrowAm: '{{weekday}} ص',
+  tomorrowPm: '{{weekday}} م',
   stale: 'قديمة',
   noPlace: { headline: 'أضف مكانًا', detail: 'اضغط لاختيار مكانك الأول' },
   noForecast: { headline: 'لا توقعات بعد', detail: 'اضغط لتحميلها' },
