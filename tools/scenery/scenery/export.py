@@ -16,7 +16,6 @@ from scenery.sky_gradient import compose_picture, compute_sky_stops
 TERRAIN_QUALITY = 80
 CROP_STEP = 8
 THUMBNAIL_SIZE, THUMBNAIL_TOP = (360, 480), 800
-HEADER_SKY_HEIGHT = 520  # Canvas units of open sky above the skyline in the header crop.
 PREVIEW_TOP = 880
 
 
@@ -73,17 +72,15 @@ def export_scene(scene: Scene, pass_directory: Path, output_directory: Path) -> 
         )
         if name == "day":
             export_thumbnail(scene, terrain, output_directory)
-    for name, image in create_fog_images(day_passes["depth"][..., 0], scene.camera, scene.fog).items():
+    water = day_passes["water"][..., 0] > 0.5
+    for name, image in create_fog_images(day_passes["depth"][..., 0], water, scene.camera, scene.fog).items():
         convert_to_image(image).save(output_directory / f"{name}.webp", quality=70, alpha_quality=80, exact=True)
-    skyline_y = terrain_rectangle["y"]
-    header_top = skyline_y - HEADER_SKY_HEIGHT
     description = {
         "terrain": terrain_rectangle,
         "fog": create_rectangle(FOG_TOP),
-        "shimmer": export_shimmer(scene, day_passes["water"][..., 0] > 0.5, output_directory) if scene.water else None,
+        "shimmer": export_shimmer(scene, water, output_directory) if scene.water else None,
         "horizonY": scene.camera.horizon_y,
-        "skylineY": skyline_y,
-        "headerCrop": create_rectangle(header_top, header_top + CANVAS_WIDTH),
+        "skylineY": terrain_rectangle["y"],
         "sky": describe_sky(scene),
     }
     (output_directory / "scene.json").write_text(json.dumps(description, indent=2) + "\n")

@@ -42,8 +42,11 @@ def compute_fog_opacity(depth: Array, camera: Camera, fog: Mist) -> Array:
     return resize_array(0.94 * (1 - 0.88 * np.exp(-optical_depth)) * top_fade, *FOG_SIZE)
 
 
-def create_fog_images(depth: Array, camera: Camera, fog: Mist) -> dict[str, Array]:
-    opacity = compute_fog_opacity(depth, camera, fog)
+def create_fog_images(depth: Array, water: Array, camera: Camera, fog: Mist) -> dict[str, Array]:
+    """Water reflects the fog, most of all at grazing angles, so its view rays continue past the surface."""
+    upward = compute_view_tangents(camera, OPEN_SKY_HEIGHT, depth.shape[1], depth.shape[0])[1]
+    reflected_length = water * fog.visibility * np.exp(-9 * np.abs(upward))
+    opacity = compute_fog_opacity(depth + reflected_length, camera, fog)
     brightness = smoothstep(0.2, 1, ndimage.gaussian_filter(opacity, 6))
     return {
         name: np.dstack([mix_colors(parse_hex_color(thin), parse_hex_color(dense), brightness), opacity])

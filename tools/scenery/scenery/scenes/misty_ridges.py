@@ -17,9 +17,9 @@ from scenery.terrain import Ground
 from scenery.trees import FAR_CROWN, Crown, build_broadleaf, build_far_conifers, build_near_conifers
 
 SEED = 47
-CAMERA = Camera(height=560, focal_length=1900, horizon_y=1480)
+CAMERA = Camera(height=560, focal_length=1900, horizon_y=1400)
 REGION = Region(17000)
-PAGODA_X, PAGODA_Y, PAGODA_Z = 48, 370, 470
+PAGODA_X, PAGODA_Y, PAGODA_Z = 31, 400, 483
 # fmt: off
 RIDGES = [
     Ridge(1.2, [(-800, 1050, 520), (-400, 1150, 450), (-260, 1200, 380), (-150, 1220, 390), (60, 1300, 200)]),
@@ -51,10 +51,10 @@ LEAF_COLORS = ((0.035, 0.075, 0.022), (0.085, 0.13, 0.03))
 
 
 def compute_height(field: Heightfield, x: Array, y: Array) -> Array:
-    summit_distance = np.hypot(np.where(x > PAGODA_X, 0.55, 1) * (x - PAGODA_X), 0.8 * (y - PAGODA_Y))
+    summit_distance = np.hypot(np.where(x > PAGODA_X, 0.6, 1.2) * (x - PAGODA_X), 0.8 * (y - PAGODA_Y))
     roughness = 15 * compute_fractal(x, y, 0, 90, 3, SEED) * smoothstep(10, 60, summit_distance)
     summit = PAGODA_Z - 0.8 * np.maximum(summit_distance - 8, 0) + roughness
-    viewpoint = CAMERA.height - 18 - 0.47 * y - 0.33 * np.clip(x, -70, 70) - 0.9 * np.maximum(y - 120, 0)
+    viewpoint = CAMERA.height - 21 - 0.48 * y - 0.33 * np.clip(x, -70, 70) - 0.9 * np.maximum(y - 120, 0)
     return np.maximum(field.sample_height(x, y), np.maximum(summit, viewpoint))
 
 
