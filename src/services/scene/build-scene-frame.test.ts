@@ -134,6 +134,16 @@ describe('caption', () => {
     expect(buildFrame({ forecast }).caption?.line).toContain('Rain from about 13:00');
   });
 
+  it('names the umbrella when a few drops come before real rain', () => {
+    const forecast = buildForecast({
+      hours: {
+        12: { weatherCode: 51, precipitationProbability: 20 },
+        15: { weatherCode: 63, precipitationProbability: 80 },
+      },
+    });
+    expect(buildFrame({ forecast }).caption?.line).toContain('Take an umbrella');
+  });
+
   it('never says that no umbrella is needed while drizzle falls', () => {
     const { caption } = buildWeatherFrame({ weatherCode: 53, precipitationProbability: 20 });
     expect(caption?.line).toBe('A wet morning. Wear light layers.');

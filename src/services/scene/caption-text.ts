@@ -2,7 +2,7 @@ import type { en } from '@/i18n/locales/en';
 import type { Formatter } from '@/lib/formatter';
 import { getLocalMinutes, MINUTES_PER_HOUR } from '@/lib/local-time';
 import { describeOutfit } from '@/services/advice/outfit';
-import { describeSpoiler, getSkySpoiler } from '@/services/advice/sky-spoiler';
+import { describeSpoiler, getSkySpoiler, type SkySpoiler } from '@/services/advice/sky-spoiler';
 import { describeHeadline } from '@/services/advice/umbrella-headline';
 import type { CurrentConditions, Forecast } from '@/services/forecast/forecast';
 import { getConditionsAt } from '@/services/forecast/forecast-rows';
@@ -74,6 +74,11 @@ function describeSky(
   return getCachedText(`${language} ${key}`, () => t(key));
 }
 
+/** A few drops, or a dry sky that clears, matter less than rain later in the day. */
+function isMinorChange({ kind, wording }: SkySpoiler, isFalling: boolean): boolean {
+  return wording === 'rainTrace' || wording === 'snowTrace' || (kind === 'clearing' && !isFalling);
+}
+
 /** The most useful next thing: a change of weather, the umbrella, or else what to wear. */
 function describeDetail(
   forecast: Forecast,
@@ -84,8 +89,7 @@ function describeDetail(
   const isFalling = umbrella.fallingCode !== null;
   const needsUmbrella = umbrella.verdict === 'take' || umbrella.verdict === 'maybe';
   const spoiler = getSkySpoiler(forecast, umbrella);
-  // A dry sky that clears matters less than rain later in the day.
-  if (spoiler && (spoiler.kind !== 'clearing' || isFalling || !needsUmbrella)) {
+  if (spoiler && !(needsUmbrella && isMinorChange(spoiler, isFalling))) {
     return describeSpoiler(spoiler, formatter);
   }
   const isDryMorning = period === 'morning' && umbrella.verdict === 'none' && !isFalling;

@@ -1,5 +1,6 @@
 import { getBitmapMegabytes } from '@/test/bitmap-memory';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
+import { getMaxSpeed } from '@/test/layer-speed';
 import { buildSampleFrame, SAMPLES } from '@/test/sample-frames';
 
 import { getCaptionStyle } from './caption-style';
@@ -66,6 +67,25 @@ describe.each(SCENES)('$id', (scene) => {
 
     expect(Math.max(...imageFrames.map(getBitmapMegabytes))).toBeLessThanOrEqual(32);
   });
+
+  it.each(['12:00', '23:30'])(
+    'lets the wallpaper draw at 15 fps under a calm, clear sky at %s',
+    (time) => {
+      const now = getTestInstant(time);
+      const forecast = buildForecast({
+        now,
+        hourly: { weatherCode: 0, cloudCoverPercent: 25, windSpeedKmh: 14 },
+      });
+      const { layers } = scene.buildPicture(
+        getSceneConditions({ place: null, forecast, now }, null),
+        {
+          type: 'full',
+          captionPosition: 'top',
+        },
+      );
+      expect(layers.filter((layer) => getMaxSpeed(layer) > 15).map(({ id }) => id)).toEqual([]);
+    },
+  );
 
   it('has at most 150 palette slots', () => {
     expect(

@@ -54,7 +54,7 @@ export const cityRooftops = createStoryScene({
       art: art.tram,
       // Crosses the bridge from beyond the left edge to beyond the right edge.
       tracks: [
-        createLinearTrack('translateX', { from: -750, to: 930, durationMs: 48_000, phase: 0.44 }),
+        createLinearTrack('translateX', { from: -750, to: 930, durationMs: 115_000, phase: 0.44 }),
       ],
     },
     { type: 'art', id: 'riverside', art: art.riverside },

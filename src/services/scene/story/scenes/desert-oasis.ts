@@ -54,7 +54,7 @@ export const desertOasis = createStoryScene({
       art: art.campfire,
       visibleWhen: 'dark',
       pivot: [476, 1744],
-      tracks: [createOscillatingTrack('rotate', { from: -7, to: 7, durationMs: 900 })],
+      tracks: [createOscillatingTrack('rotate', { from: -3, to: 3, durationMs: 1700 })],
     },
     { type: 'character', position: 'raised', feet: [595, 1738], height: 185 },
     { type: 'fog', y: 1870, height: 260 },
@@ -66,7 +66,7 @@ export const desertOasis = createStoryScene({
     { type: 'art', id: 'lamplight', art: art.lamplight, resolution: 0.25, visibleWhen: 'dark' },
     { type: 'character', position: 'main', feet: [710, 2110], height: 230 },
     { type: 'art', id: 'palm-trunk', art: art.palmTrunk },
-    { type: 'art', id: 'palm-crown', art: art.palmCrown, pivot: [233, 1345], swayDegrees: 7 },
+    { type: 'art', id: 'palm-crown', art: art.palmCrown, pivot: [233, 1345], swayDegrees: 6 },
     { type: 'art', id: 'agave', art: art.agave, pivot: [340, 2440], swayDegrees: 2 },
   ],
 });

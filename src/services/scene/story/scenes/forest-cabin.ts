@@ -5,7 +5,7 @@ import { art } from '../generated/forest-cabin';
 import type { ArtPlane } from '../story-scene';
 
 const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
-const SMOKE_PERIOD_MS = 16_000;
+const SMOKE_PERIOD_MS = 17_500;
 const CASCADE_PERIOD_MS = 2200;
 
 /** Transparent at both ends of the period, which hides the restart of a linear track. */
@@ -128,7 +128,7 @@ export const forestCabin = createStoryScene({
       visibleWhen: 'dry',
       pivot: [1082, 1878],
       tracks: [
-        createOscillatingTrack('rotate', { from: -2.5, to: 2.5, durationMs: 2000, phase: 0.25 }),
+        createOscillatingTrack('rotate', { from: -2.5, to: 2.5, durationMs: 2200, phase: 0.25 }),
       ],
     },
     { type: 'character', position: 'raised', feet: [656, 1744], height: 180 },

@@ -82,8 +82,8 @@ export const lighthouseCoast = createStoryScene({
       rect: [660, 1250, 200, 80],
       visibleWhen: 'daylight',
       tracks: [
-        createOscillatingTrack('translateX', { from: 0, to: 170, durationMs: 37_000 }),
-        createOscillatingTrack('translateY', { from: 0, to: 26, durationMs: 8300 }),
+        createOscillatingTrack('translateX', { from: 0, to: 170, durationMs: 48_000 }),
+        createOscillatingTrack('translateY', { from: 0, to: 26, durationMs: 9700 }),
       ],
     },
     {
@@ -120,7 +120,7 @@ export const lighthouseCoast = createStoryScene({
     { ...LAMPLIGHT, id: 'lantern', art: art.halo, rect: [284, 1740, 320, 320] },
     { ...LAMPLIGHT, id: 'lantern-light', art: art.halo, rect: [240, 2020, 660, 180], opacity: 0.7 },
     { type: 'character', position: 'main', feet: [680, 2110], height: 230 },
-    { type: 'art', id: 'dune-left', art: art.duneLeft, pivot: [200, 2450], swayDegrees: 4 },
-    { type: 'art', id: 'dune-right', art: art.duneRight, pivot: [1240, 2450], swayDegrees: 4 },
+    { type: 'art', id: 'dune-left', art: art.duneLeft, pivot: [200, 2450], swayDegrees: 3.2 },
+    { type: 'art', id: 'dune-right', art: art.duneRight, pivot: [1240, 2450], swayDegrees: 3.6 },
   ],
 });
