@@ -69,8 +69,25 @@ test('a pending purchase unlocks once the store confirms it', async ({ app, page
   await page.getByTestId('subscribe').click();
   await expect(page.getByTestId('paywall-pending')).toBeVisible();
   await app.setFakes(SUBSCRIBER);
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByTestId('paywall-success')).toBeVisible();
+});
+
+test('a pending purchase also unlocks after the paywall is closed', async ({ app, page }) => {
+  await app.open({ ...TAB, fakes: { billingScript: 'pending' } });
+  await page.getByTestId('wallpaper-plus').click();
+  await page.getByTestId('subscribe').click();
+  await expect(page.getByTestId('paywall-pending')).toBeVisible();
+  await page.getByTestId('paywall-close').click();
+  await app.setFakes(SUBSCRIBER);
+  await expect(page.getByTestId('wallpaper-plus')).toHaveText('Plus is active');
+});
+
+test('the pending notice ends when the store declines the payment', async ({ app, page }) => {
+  await app.open({ ...PAYWALL, fakes: { billingScript: 'pending' } });
+  await page.getByTestId('subscribe').click();
+  await expect(page.getByTestId('paywall-pending')).toBeVisible();
+  await app.setFakes(buildAccount({}));
+  await expect(page.getByTestId('paywall-pending')).toBeHidden();
 });
 
 test('the price appears on a retry after the store was unreachable', async ({ app, page }) => {

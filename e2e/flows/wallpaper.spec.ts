@@ -118,3 +118,8 @@ test('on iOS the button shares one still', async ({ app, page }) => {
   await expect(page.getByTestId('save-still')).toBeEnabled();
   await expect.poll(() => page.evaluate(() => skysillDev.getState().sharedStillCount)).toBe(1);
 });
+
+test('the provider credit is in view without scrolling', async ({ app, page }) => {
+  await app.open(TAB);
+  await expect(page.getByRole('link', { name: /Open-Meteo/ })).toBeInViewport({ ratio: 0.9 });
+});

@@ -16,6 +16,7 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { useWallpaperStore } from '@/stores/wallpaper-store';
 
 import { useServices } from './use-services';
+import { useVerification } from './use-verification';
 
 /** A refresh writes forecasts and the entitlement. Those request only `publish`, so nothing loops. */
 function watchRecords(queue: RefreshQueue): (() => void)[] {
@@ -41,6 +42,8 @@ function watchRecords(queue: RefreshQueue): (() => void)[] {
 export function useBackgroundRefresh(): void {
   const services = useServices();
   const navigation = useNavigationContainerRef();
+  // A pending payment can go through while the app stays open.
+  useVerification(useEntitlementStore((record) => record.isPending));
   useEffect(() => {
     const queue = createRefreshQueue((scope) => void runRefresh(services, scope));
     const unsubscribers = [

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBilling, type BillingAction } from '@/hooks/use-billing';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePrice } from '@/hooks/use-price';
@@ -24,11 +25,13 @@ const NOTICE_ICONS = { pending: Hourglass, unreachable: WifiOff };
 function NoticeBanner({ notice, onRetry }: { notice: Notice; onRetry: () => void }): ReactElement {
   const { t } = useFormatter();
   const isUnreachable = notice === 'unreachable';
+  const title = t(`plus.notices.${notice}.title`);
+  useAnnouncement(title);
   return (
     <Banner
       testID={`paywall-${notice}`}
       icon={isUnreachable || notice === 'pending' ? NOTICE_ICONS[notice] : CircleAlert}
-      title={t(`plus.notices.${notice}.title`)}
+      title={title}
       description={t(`plus.notices.${notice}.body`)}
       action={isUnreachable ? { label: t('common.tryAgain'), onPress: onRetry } : undefined}
     />
@@ -70,6 +73,9 @@ export function PaywallOffer({ onUnlock }: { onUnlock: () => void }): ReactEleme
     if (outcome === 'unlocked') onUnlock();
     else if (outcome !== 'cancelled') setOutcomeNotice(outcome);
   });
+
+  // Once the store reports the pending payment, the notice follows the store and ends with it.
+  if (outcomeNotice === 'pending' && entitlement.isPending) setOutcomeNotice(null);
 
   function startAction(action: BillingAction): void {
     setOutcomeNotice(null);

@@ -31,8 +31,8 @@ export function PaywallScreen(): ReactElement {
   const { status } = useEntitlement();
   // A user who comes here during the preview sees the offer.
   const [isJustUnlocked, setIsJustUnlocked] = useState(false);
-  // The store may know of a subscription or a used preview that this device does not.
-  useVerification(true);
+  // The store may know of a subscription, an approval or a used preview that this device does not.
+  useVerification(status !== 'plus');
 
   return (
     <View testID="paywall" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>

@@ -13,7 +13,7 @@ import { PlaceButton, PlusButton, TextPositionControl } from './preview-controls
 import { SideButton } from './side-button';
 
 /** The height of everything else on the tab, which the phone leaves free when it can. */
-const CONTROLS_HEIGHT = 460;
+const CONTROLS_HEIGHT = 506;
 const MIN_PHONE_HEIGHT = 270;
 const PHONE_ASPECT_RATIO = 0.49;
 const MAX_PHONE_WIDTH_FRACTION = 0.55;

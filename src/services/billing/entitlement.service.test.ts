@@ -59,6 +59,15 @@ describe('verifyEntitlement', () => {
     expect((await readEntitlement(NOW + delayMs)).status).toBe(expected);
   });
 
+  it('writes nothing if deleteAllData runs while it waits for the store', async () => {
+    const verify = async () => {
+      await deleteAllData(buildDevice().services);
+      return buildStoreStatus();
+    };
+    await verifyEntitlement(buildServices({ verify }));
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('brings the preview-used flag back after deleteAllData', async () => {
     const services = buildServices({ verify: stubQuery({ previewStartedAt: NOW - 5 * DAY_MS }) });
     await verifyEntitlement(services);
@@ -93,6 +102,15 @@ it.each<[string, Partial<Billing>]>([
   ['restoreFailed', {}],
 ])('restorePurchases returns %s', async (expected, methods) => {
   expect(await restorePurchases(buildServices(methods))).toBe(expected);
+});
+
+it('keeps an unverified subscription when the preview starts without the store', async () => {
+  const previewStartedAt = NOW + 4 * DAY_MS;
+  await verifyEntitlement(buildServices({ verify: stubQuery({ isSubscribed: true }) }));
+  await startPreview(
+    buildServices({ startPreview: stubPurchase({ previewStartedAt }) }, previewStartedAt),
+  );
+  expect(await readEntitlement(NOW + 8 * DAY_MS)).toMatchObject({ reason: 'unverified' });
 });
 
 it('keeps the valid fields of a damaged record', async () => {

@@ -2,8 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/durations';
 import { withTimeout } from '@/lib/timeout';
 import type { Services } from '@/services/services';
 
-import type { StoreStatus } from './billing';
-import { applyClock, applyStoreStatus, getEntitlement } from './entitlement';
+import { applyClock, applyPreviewStart, applyStoreStatus, getEntitlement } from './entitlement';
 import { entitlementRepo, type EntitlementRecord } from './entitlement.repo';
 
 const STORE_TIMEOUT_MS = 10 * SECOND_MS;
@@ -26,17 +25,20 @@ function serializeRecord(record: EntitlementRecord): string {
   );
 }
 
-/**
- * Asks the store for the status. If it is unreachable, the last status stays for the grace period.
- * Writes nothing once `signal` is aborted.
- */
-export async function verifyEntitlement(
-  { billing, clock }: BillingServices,
-  signal?: AbortSignal,
-): Promise<void> {
+let verifications = new AbortController();
+
+/** Keeps the verifications in flight from writing their result. */
+export function abortVerifications(): void {
+  verifications.abort();
+  verifications = new AbortController();
+}
+
+/** Asks the store for the status. If it is unreachable, the last status stays for the grace period. */
+export async function verifyEntitlement({ billing, clock }: BillingServices): Promise<void> {
+  const { signal } = verifications;
   const status = await withTimeout(billing.verify(), STORE_TIMEOUT_MS).catch(() => null);
   await entitlementRepo.update((current) => {
-    if (signal?.aborted) return current;
+    if (signal.aborted) return current;
     const now = clock.getNow();
     const record = status ? applyStoreStatus(current, status, now) : applyClock(current, now);
     return serializeRecord(record) === serializeRecord(current) ? current : record;
@@ -46,12 +48,6 @@ export async function verifyEntitlement(
 /** Rejects if the store is unreachable. */
 export function fetchPrice({ billing }: Pick<Services, 'billing'>): Promise<string> {
   return withTimeout(billing.getPrice(), STORE_TIMEOUT_MS);
-}
-
-/** Returns whether Plus is unlocked afterwards. */
-async function saveStoreStatus(status: StoreStatus, now: number): Promise<boolean> {
-  const record = await entitlementRepo.update((current) => applyStoreStatus(current, status, now));
-  return getEntitlement(record, now).isUnlocked;
 }
 
 export async function subscribeToPlus(services: BillingServices): Promise<BillingOutcome> {
@@ -72,7 +68,15 @@ export async function startPreview({ billing, clock }: BillingServices): Promise
   const result = await billing.startPreview().catch(() => null);
   if (!result) return 'purchaseFailed';
   if (result.outcome !== 'purchased') return result.outcome;
-  return (await saveStoreStatus(result.status, clock.getNow())) ? 'unlocked' : 'previewUsed';
+
+  // Android starts the preview without Google Play, and then reports no subscription.
+  const now = clock.getNow();
+  const record = await entitlementRepo.update((current) =>
+    result.status.isSubscribed
+      ? applyStoreStatus(current, result.status, now)
+      : applyPreviewStart(current, result.status.previewStartedAt, now),
+  );
+  return getEntitlement(record, now).isUnlocked ? 'unlocked' : 'previewUsed';
 }
 
 export async function restorePurchases(services: BillingServices): Promise<BillingOutcome> {
@@ -80,7 +84,8 @@ export async function restorePurchases(services: BillingServices): Promise<Billi
   if (!status) return 'restoreFailed';
   const now = services.clock.getNow();
   const wasUnlocked = getEntitlement(await entitlementRepo.read(), now).isUnlocked;
-  const isUnlocked = await saveStoreStatus(status, now);
+  const record = await entitlementRepo.update((current) => applyStoreStatus(current, status, now));
+  const { isUnlocked } = getEntitlement(record, now);
   if (isUnlocked && (status.isSubscribed || !wasUnlocked)) return 'unlocked';
   return status.isPending ? 'pending' : 'nothingToRestore';
 }

@@ -38,7 +38,19 @@ export function applyClock(record: EntitlementRecord, now: number): EntitlementR
   };
 }
 
-/** Merges the store's answer into `record`. A preview that has started never starts again. */
+/** Notes the time and the preview's start. A preview that has started never starts again. */
+export function applyPreviewStart(
+  record: EntitlementRecord,
+  startedAt: number | null,
+  now: number,
+): EntitlementRecord {
+  const current = applyClock(record, now);
+  // The App Store dates the preview by its own clock, which can be ahead of the device's.
+  const clampedStartedAt = startedAt === null ? null : Math.min(startedAt, now);
+  return { ...current, previewStartedAt: current.previewStartedAt ?? clampedStartedAt };
+}
+
+/** Merges the store's answer into `record`. */
 export function applyStoreStatus(
   record: EntitlementRecord,
   status: StoreStatus,
@@ -47,16 +59,11 @@ export function applyStoreStatus(
   const isJustPurchased =
     record.purchasedAt !== null && Math.abs(now - record.purchasedAt) < PURCHASE_LAG_MS;
   const isSubscribed = status.isSubscribed || isJustPurchased;
-  const current = applyClock(record, now);
-  // The App Store dates the preview by its own clock, which can be ahead of the device's.
-  const storeStartedAt =
-    status.previewStartedAt === null ? null : Math.min(status.previewStartedAt, now);
   return {
-    ...current,
+    ...applyPreviewStart(record, status.previewStartedAt, now),
     isSubscribed,
     plusExpiresAt: status.plusExpiresAt,
     isPending: status.isPending,
-    previewStartedAt: current.previewStartedAt ?? storeStartedAt,
     lastVerifiedAt: now,
     wasSubscribed: record.wasSubscribed || isSubscribed,
     isUpgradeToastShown: record.isUpgradeToastShown && !isSubscribed,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { MINUTE_MS } from '@/constants/durations';
 import { forecastRepo } from '@/services/forecast/forecast.repo';
 import {
   notificationSettingsRepo,
@@ -42,6 +43,8 @@ beforeEach(async () => {
   device = buildDevice();
   requests = stubApi(() => ({ data }));
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('forecasts', () => {
   test('fetches only the first place while no alert is on', async () => {
@@ -110,6 +113,17 @@ describe('steps', () => {
     expect(device.getSent()).toHaveLength(2);
     expect(device.services.wallpaper.publish).toHaveBeenCalledTimes(1);
   });
+
+  test('a step that never returns does not block the next refresh', async () => {
+    jest.useFakeTimers();
+    device.services.widget.publish.mockReturnValueOnce(new Promise(() => undefined));
+    void runRefresh(device.services, 'publish');
+
+    void runRefresh(device.services, 'publish');
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(device.services.widget.publish).toHaveBeenCalledTimes(2);
+  });
 });
 
 describe('widget', () => {
@@ -148,6 +162,19 @@ describe('widget', () => {
     await runRefresh(device.services);
 
     expect(getWidgetEntry().title).toBe('Vienna');
+  });
+
+  test('shows a new place before the forecasts are fetched', async () => {
+    await updateSettings({ widgetPlaceId: graz.id });
+    const titlesDuringRequests: string[] = [];
+    stubApi(() => {
+      titlesDuringRequests.push(getWidgetEntry().title);
+      return { data };
+    });
+
+    await runRefresh(device.services, 'fetch');
+
+    expect(titlesDuringRequests).toEqual(['Graz', 'Graz']);
   });
 
   test('asks for a place once the last one is deleted', async () => {

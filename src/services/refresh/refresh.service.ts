@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 
+import { SECOND_MS } from '@/constants/durations';
+import { withTimeout } from '@/lib/timeout';
 import { verifyEntitlement } from '@/services/billing/entitlement.service';
 import { syncNotifications } from '@/services/notifications/notifications.service';
 import { placesRepo } from '@/services/places/places.repo';
@@ -25,24 +27,18 @@ export type RefreshServices = Pick<
 
 type Step = (services: RefreshServices) => Promise<void>;
 
+/** Bounds a native call that never returns. iOS gives the whole background task about 30 seconds. */
+const STEP_TIMEOUT_MS = 20 * SECOND_MS;
+
 /** Held while records are read and published, and never during a network request. */
 export const withPublishLock = pLimit(1);
 
-let verifications = new AbortController();
-
-/** Keeps the entitlement verifications in flight from writing their result. */
-export function abortVerifications(): void {
-  verifications.abort();
-  verifications = new AbortController();
-}
-
 /** Without a place there is nothing to unlock, and "Delete all data" has left storage empty. */
 async function verifyIfInUse(services: RefreshServices): Promise<void> {
-  const { signal } = verifications;
-  if ((await placesRepo.read()).places.length > 0) await verifyEntitlement(services, signal);
+  if ((await placesRepo.read()).places.length > 0) await verifyEntitlement(services);
 }
 
-/** Runs one refresh. A failing step does not stop the others. Resolves to the steps' errors. */
+/** Runs one refresh. A failing or hung step does not stop the others. Resolves to their errors. */
 export async function runRefresh(
   services: RefreshServices,
   scope: RefreshScope = 'verify',
@@ -50,11 +46,19 @@ export async function runRefresh(
   const errors: unknown[] = [];
 
   async function runSteps(steps: Step[]): Promise<void> {
-    await Promise.all(steps.map((step) => step(services).catch((error) => errors.push(error))));
+    await Promise.all(
+      steps.map((step) =>
+        withTimeout(step(services), STEP_TIMEOUT_MS).catch((error) => errors.push(error)),
+      ),
+    );
   }
 
   if (scope === 'verify') await runSteps([refreshDueForecasts, verifyIfInUse]);
-  if (scope === 'fetch') await runSteps([refreshDueForecasts]);
+  if (scope === 'fetch') {
+    // This scope follows a change by the user, which must show without waiting for the network.
+    await withPublishLock(() => runSteps([publishWidget, publishWallpaper]));
+    await runSteps([refreshDueForecasts]);
+  }
   await withPublishLock(() => runSteps([syncNotifications, publishWidget, publishWallpaper]));
   return errors;
 }

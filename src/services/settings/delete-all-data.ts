@@ -1,10 +1,10 @@
 import { entitlementRepo } from '@/services/billing/entitlement.repo';
+import { abortVerifications } from '@/services/billing/entitlement.service';
 import { forecastRepo } from '@/services/forecast/forecast.repo';
 import { notificationLogRepo } from '@/services/notifications/notification-log.repo';
 import { notificationSettingsRepo } from '@/services/notifications/notification-settings.repo';
 import { placesRepo } from '@/services/places/places.repo';
 import {
-  abortVerifications,
   runRefresh,
   withPublishLock,
   type RefreshServices,

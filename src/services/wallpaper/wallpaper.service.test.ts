@@ -79,6 +79,18 @@ it.each<[string, () => Promise<unknown>]>([
   expect(services.wallpaper.publish).toHaveBeenCalledTimes(2);
 });
 
+it('moves Daily Mix to the next day without a forecast', async () => {
+  const services = buildServices();
+  await forecastRepo.clear();
+  await updateWallpaperSettings({ style: 'dailyMix' });
+  await publishWallpaper(services);
+  const getSources = () =>
+    getPublishedFrame(services, NOW + DAY_MS).layers.map(({ source }) => source);
+  const previousSources = getSources();
+  await publishWallpaper({ ...services, clock: buildClock(NOW + DAY_MS) });
+  expect(getSources()).not.toEqual(previousSources);
+});
+
 it('tries again after a failed publish', async () => {
   const services = buildServices();
   services.wallpaper.publish.mockRejectedValueOnce(new Error('Disk full'));

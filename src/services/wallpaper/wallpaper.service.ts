@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 
 import { createFormatter } from '@/lib/formatter';
+import { getLocalDate } from '@/lib/local-time';
 import { runIfChanged } from '@/lib/run-if-changed';
 import { getEntitlement } from '@/services/billing/entitlement';
 import { entitlementRepo } from '@/services/billing/entitlement.repo';
 import { forecastRepo } from '@/services/forecast/forecast.repo';
+import { getUtcOffsets } from '@/services/forecast/utc-offsets';
 import { placesRepo } from '@/services/places/places.repo';
 import { findPlaceOrFirst } from '@/services/places/places.service';
 import { buildWallpaperTimeline } from '@/services/scene/build-wallpaper-timeline';
@@ -36,7 +38,9 @@ async function publishTimeline(host: LiveWallpaperHost, now: number): Promise<vo
   const forecast = entitlement.isUnlocked ? await forecastRepo.read(place) : null;
   const options = getDisplayOptions(await settingsRepo.read());
 
-  const key = JSON.stringify([choices, place, forecast?.fetchedAt, options, lapsesAt]);
+  // Beyond the forecast a timeline repeats one day, so Daily Mix needs a new one for each date.
+  const today = getLocalDate(now, getUtcOffsets(forecast, now));
+  const key = JSON.stringify([choices, place, forecast?.fetchedAt, options, lapsesAt, today]);
   return runIfChanged(host, key, () =>
     host.publish(
       buildWallpaperTimeline({

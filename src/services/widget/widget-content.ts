@@ -1,5 +1,5 @@
 import type { Formatter } from '@/lib/formatter';
-import { type DayTile, getDayTiles } from '@/services/advice/day-tiles';
+import { type DayTile, type DayTiles, getDayTiles } from '@/services/advice/day-tiles';
 import { getUmbrellaAdvice } from '@/services/advice/umbrella';
 import { describeHeadline, getVerdictIconId } from '@/services/advice/umbrella-headline';
 import { describeReason } from '@/services/advice/umbrella-reason';
@@ -7,8 +7,14 @@ import type { Forecast } from '@/services/forecast/forecast';
 import { getConditionsAt } from '@/services/forecast/forecast-rows';
 import { isStale } from '@/services/forecast/freshness';
 import { describeCondition, getWeatherIconId } from '@/services/forecast/weather-code';
+import { createCache } from '@/services/scene/cache';
 
 import type { WidgetContent, WidgetDayPart } from './widget-timeline';
+
+type DayPartsContent = { am: WidgetDayPart; pm: WidgetDayPart; spokenRain: string };
+
+/** The tiles change a few times a day, and translating them for every entry is slow. */
+const getCachedDayParts = createCache<DayPartsContent>(50);
 
 export function buildMessageContent(
   reason: 'noPlace' | 'noForecast' | 'expired',
@@ -26,6 +32,17 @@ function buildDayPart(tile: DayTile, label: string, formatter: Formatter): Widge
   return { label, iconId: tile.iconId, rainChance, hasPassed: tile.hasPassed };
 }
 
+function buildDayParts(tiles: DayTiles, formatter: Formatter): DayPartsContent {
+  const { t } = formatter;
+  const weekday = formatter.formatShortWeekday(tiles.date);
+  const amLabel = tiles.isTomorrow ? t('widget.tomorrowAm', { weekday }) : t('widget.am');
+  const pmLabel = tiles.isTomorrow ? t('widget.tomorrowPm', { weekday }) : t('widget.pm');
+  const am = buildDayPart(tiles.am, amLabel, formatter);
+  const pm = buildDayPart(tiles.pm, pmLabel, formatter);
+  const spokenKey = tiles.isTomorrow ? 'widget.spoken.rainTomorrow' : 'widget.spoken.rainToday';
+  return { am, pm, spokenRain: t(spokenKey, { am: am.rainChance, pm: pm.rainChance }) };
+}
+
 /** What Today would say at `instant`, or a prompt to refresh outside the forecast. */
 export function buildForecastContent(
   forecast: Forecast,
@@ -38,15 +55,16 @@ export function buildForecastContent(
 
   const { t } = formatter;
   const tiles = getDayTiles(forecast, instant);
-  const weekday = formatter.formatShortWeekday(tiles.date);
-  const amLabel = tiles.isTomorrow ? t('widget.tomorrowAm', { weekday }) : t('widget.am');
-  const pmLabel = tiles.isTomorrow ? t('widget.tomorrowPm', { weekday }) : t('widget.pm');
+  const { am, pm, spokenRain } = getCachedDayParts(
+    JSON.stringify([formatter.language, tiles]),
+    () => buildDayParts(tiles, formatter),
+  );
   const weather = {
     temperature: formatter.formatTemperature(conditions.temperature),
     iconId: getWeatherIconId(conditions.weatherCode, conditions.isDay),
     staleLabel: isStale(forecast, instant) ? t('widget.stale') : null,
-    am: buildDayPart(tiles.am, amLabel, formatter),
-    pm: buildDayPart(tiles.pm, pmLabel, formatter),
+    am,
+    pm,
   };
 
   const advice = getUmbrellaAdvice(forecast, instant);
@@ -60,10 +78,7 @@ export function buildForecastContent(
       headline,
       reason,
     }),
-    t(tiles.isTomorrow ? 'widget.spoken.rainTomorrow' : 'widget.spoken.rainToday', {
-      am: weather.am.rainChance,
-      pm: weather.pm.rainChance,
-    }),
+    spokenRain,
   ];
   if (weather.staleLabel !== null) spokenSentences.push(t('widget.spoken.stale'));
 
