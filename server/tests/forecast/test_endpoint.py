@@ -82,7 +82,8 @@ async def test_unsettled_weather_fits_in_5_kb(client, provider, seed):
 async def test_omits_the_eighth_day_when_the_body_would_exceed_5_kb(client, provider):
     generator = random.Random(1)
     provider.forecast = build_unsettled_forecast_reply(seed=1)
-    provider.forecast["hourly"]["temperature_2m"] = [generator.random() for _ in range(240)]
+    hourly = provider.forecast["hourly"]
+    hourly["temperature_2m"] = [generator.random() for _ in hourly["time"]]
 
     forecast = (await client.get(FORECAST_URL)).json()
 

@@ -71,6 +71,20 @@ def test_last_hourly_row_has_its_precipitation():
     assert normalize_reply(reply)["hourly"][-1]["precipitationProbability"] == 70
 
 
+def test_last_hourly_row_has_its_precipitation_while_the_provider_is_a_day_behind():
+    reply = build_forecast_reply("2026-05-13T18:20:00Z", "Asia/Kathmandu")
+
+    row = normalize_reply(reply)["hourly"][-1]
+
+    assert (row["time"], row["precipitationProbability"]) == ("2026-05-21T17:15:00Z", 0)
+
+
+def test_starts_at_local_midnight_while_the_provider_is_a_day_ahead():
+    reply = build_forecast_reply("2026-11-02T03:20:00Z", "America/St_Johns")
+
+    assert normalize_reply(reply)["hourly"][0]["time"] == "2026-11-01T02:30:00Z"
+
+
 def test_converts_snow_depth_to_centimetres():
     reply = build_forecast_reply()
     set_values(reply["hourly"], "2026-06-24T15:00:00Z", snow_depth=0.07)
@@ -81,7 +95,7 @@ def test_converts_snow_depth_to_centimetres():
 def test_keeps_missing_values_null():
     reply = build_forecast_reply()
     for name in reply["hourly"].keys() - {"time", "is_day"}:
-        reply["hourly"][name] = [None] * 240
+        reply["hourly"][name] = [None] * len(reply["hourly"]["time"])
 
     row = normalize_reply(reply)["hourly"][0]
 
@@ -90,7 +104,7 @@ def test_keeps_missing_values_null():
 
 def test_daily_probability_is_null_when_no_hour_has_one():
     reply = build_forecast_reply()
-    reply["hourly"]["precipitation_probability"] = [None] * 240
+    reply["hourly"]["precipitation_probability"] = [None] * len(reply["hourly"]["time"])
 
     assert normalize_reply(reply)["daily"][0]["maxPrecipitationProbability"] is None
 

@@ -6,6 +6,8 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from skysill.provider.weather import FORECAST_DAY_COUNT, PAST_DAY_COUNT
+
 Reply = dict[str, Any]
 
 NOW = "2026-06-25T00:10:00Z"
@@ -19,15 +21,18 @@ def parse_instant(instant: str) -> int:
 
 
 def build_forecast_reply(now: str = NOW, timezone: str = "Asia/Seoul") -> Reply:
-    """Build ten mild, dry days from yesterday. Like the provider, use one UTC offset for all."""
+    """Build the requested days, mild and dry. Like the provider, use one UTC offset for all."""
     offset = datetime.fromisoformat(now).astimezone(ZoneInfo(timezone)).utcoffset()
     assert offset is not None
     offset_seconds = int(offset.total_seconds())
     now_seconds = parse_instant(now)
-    first_midnight = (now_seconds + offset_seconds) // DAY * DAY - offset_seconds - DAY
+    # The provider chooses the current day with the offset truncated to whole hours.
+    truncated_offset_seconds = int(offset_seconds / HOUR) * HOUR
+    midnight = (now_seconds + truncated_offset_seconds) // DAY * DAY - offset_seconds
+    starts_at, ends_at = midnight - PAST_DAY_COUNT * DAY, midnight + FORECAST_DAY_COUNT * DAY
     quarter_hour = now_seconds // QUARTER_HOUR * QUARTER_HOUR
-    days = list(range(first_midnight, first_midnight + 10 * DAY, DAY))
-    hours = list(range(first_midnight, first_midnight + 10 * DAY, HOUR))
+    days = list(range(starts_at, ends_at, DAY))
+    hours = list(range(starts_at, ends_at, HOUR))
     steps = [quarter_hour + index * QUARTER_HOUR for index in range(-2, 36)]
     return {
         "utc_offset_seconds": offset_seconds,

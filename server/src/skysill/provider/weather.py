@@ -81,13 +81,16 @@ def join_variable_names(section: type[BaseModel]) -> str:
     return ",".join(name for name in section.model_fields if name != "time")
 
 
-# The spare days and steps cost nothing. They cover the shift to interval starts, a clock change,
-# and zones with a fractional offset, where the provider's windows start early or late.
+# Up to 14 days, spare days and steps cost nothing. They cover the shift to interval starts, a
+# clock change, and zones with a fractional offset, where the provider's windows start early or
+# late, and its day can be yesterday or tomorrow around midnight.
+PAST_DAY_COUNT = 2
+FORECAST_DAY_COUNT = 10
 FORECAST_PARAMETERS: dict[str, str | int] = {
     "timezone": "auto",
     "timeformat": "unixtime",
-    "past_days": 1,
-    "forecast_days": 9,
+    "past_days": PAST_DAY_COUNT,
+    "forecast_days": FORECAST_DAY_COUNT,
     "past_minutely_15": 2,
     "forecast_minutely_15": 36,
     "current": join_variable_names(CurrentValues),
