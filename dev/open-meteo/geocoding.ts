@@ -83,6 +83,6 @@ export function buildSearchReply(cities: City[], parameters: unknown): object {
 export function buildLocationReply(cities: City[], parameters: unknown): object {
   const { id, language } = parseRequest(getSchema, parameters);
   const city = cities.find((candidate) => candidate.id === id);
-  if (city === undefined) throw new InvalidRequestError(`Location ID ${id} not found`);
+  if (city === undefined) throw new InvalidRequestError('Location ID not found.');
   return buildResult(city, language);
 }

@@ -6,6 +6,8 @@ export class InvalidRequestError extends Error {}
 export function parseRequest<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const reasons = result.error.issues.map(({ message, path }) => `${message} (${path.join('.')})`);
+  const reasons = result.error.issues.map(({ message, path }) =>
+    path.length > 0 ? `${message} (${path.join('.')})` : message,
+  );
   throw new InvalidRequestError(reasons.join('; '));
 }

@@ -36,7 +36,11 @@ class ProviderError(ApiError):
 
 
 class ProviderBadRequestError(ProviderError):
-    """The provider answered 400."""
+    """The provider answered 400. `body` may repeat a parameter, so it is never logged or sent."""
+
+    def __init__(self, body: str) -> None:
+        super().__init__("The provider failed: status 400")
+        self.body = body
 
 
 class ProviderTimeoutError(ProviderError):

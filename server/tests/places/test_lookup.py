@@ -30,6 +30,13 @@ async def test_an_unknown_id_gives_404(client):
     assert (await client.get("/v1/places/999?language=de")).status_code == 404
 
 
+async def test_an_invalid_api_key_gives_502(client, provider):
+    body = {"error": True, "reason": "The supplied API key is invalid."}
+    provider.set_response(GET_PATH, httpx.Response(400, json=body))
+
+    assert (await client.get("/v1/places/13")).status_code == 502
+
+
 @pytest.mark.parametrize("place_id", ["0", "2147483648", "seoul"])
 async def test_rejects_an_invalid_id(client, place_id):
     assert (await client.get(f"/v1/places/{place_id}")).status_code == 422

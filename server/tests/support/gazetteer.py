@@ -85,5 +85,10 @@ RECORDS = [
     Record(24, "Moscow", "RU", 10_000_000, {"ru": "Москва"}),
     Record(25, "St. John's", "CA", 110_000),
     Record(26, "Xi’an", "CN", 9_000_000),
+    Record(27, "Saint Paul", "US", 300_000),
+    Record(28, "Jeju City", "KR", 490_000, {"ko": "제주시"}),
+    Record(29, "Denpasar", "ID", 830_000),
+    Record(30, "Frankfurt am Main", "DE", 650_000),
+    Record(31, "Frankfurt (Oder)", "DE", 57_000),
     *(Record(100 + index, f"Xinhua {index}", "CN", 500, {"zh": "新华"}) for index in range(20)),
 ]

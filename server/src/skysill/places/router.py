@@ -19,7 +19,7 @@ router = APIRouter(tags=["places"])
 
 
 def validate_name(name: str) -> str:
-    if not parse_search_text(name).name:
+    if not name.partition(",")[0].strip():
         raise ValueError("expected a place name")
     return name
 

@@ -1,10 +1,8 @@
 """City search and lookup, with each place named in English and in the UI language."""
 
 import asyncio
-from collections.abc import Coroutine, Iterable
 from datetime import timedelta
 from functools import partial
-from typing import Any, TypeVar
 
 from babel import Locale
 
@@ -15,26 +13,31 @@ from skysill.cache.service import (
     ResponseCache,
     compress_model,
 )
-from skysill.errors import PlaceNotFoundError
-from skysill.places.queries import (
-    ENGLISH,
-    ProviderQuery,
-    build_fallback_queries,
-    build_primary_queries,
-)
-from skysill.places.ranking import Candidate, QueryReplies, rank_candidates
+from skysill.errors import PlaceNotFoundError, ProviderError
+from skysill.places.queries import ENGLISH
+from skysill.places.ranking import Candidate
 from skysill.places.schemas import Language, PlaceResult, PlaceSearchResponse
+from skysill.places.search import CandidateSearch
 from skysill.places.text import SearchText
 from skysill.provider.client import ProviderClient
-from skysill.provider.geocoding import Location, fetch_location, search_locations
+from skysill.provider.geocoding import Location, fetch_location
 
 SEARCH_POLICY = CachePolicy("search", timedelta(days=1), usable_for=timedelta(days=7))
 PLACE_POLICY = CachePolicy("place", timedelta(days=1), usable_for=timedelta(days=7))
 LOCATION_POLICY = CachePolicy("location", timedelta(days=1), usable_for=timedelta(days=7))
+INCOMPLETE_SEARCH_POLICY = CachePolicy("incomplete-search", timedelta(), usable_for=timedelta())
 MAX_RESULT_COUNT = 8
-LARGE_CITY_POPULATION = 100_000
+# Translating a result costs up to two provider calls. A later result is listed only if a query
+# found it in the UI language.
+TRANSLATED_RESULT_COUNT = 4
 
-Value = TypeVar("Value")
+
+class IncompleteSearchError(ProviderError):
+    """Carries usable results that must not be cached, because a provider call failed."""
+
+    def __init__(self, gzip_body: bytes) -> None:
+        super().__init__("The provider failed: incomplete search")
+        self.gzip_body = gzip_body
 
 
 class PlaceService:
@@ -48,7 +51,10 @@ class PlaceService:
         language_tag = get_language_tag(language)
         identifier = f"{language_tag},{text.name},{text.qualifier}"
         load = partial(self._load_search, text, language_tag)
-        return await self._cache.get_or_load(SEARCH_POLICY, identifier, load, on_miss)
+        try:
+            return await self._cache.get_or_load(SEARCH_POLICY, identifier, load, on_miss)
+        except IncompleteSearchError as error:
+            return CachedResponse(error.gzip_body, timedelta(), INCOMPLETE_SEARCH_POLICY)
 
     async def get_place(
         self, place_id: int, language: Language, on_miss: MissHook
@@ -59,45 +65,39 @@ class PlaceService:
         return await self._cache.get_or_load(PLACE_POLICY, identifier, load, on_miss)
 
     async def _load_search(self, text: SearchText, language_tag: str) -> bytes:
-        replies = await self._run_queries(build_primary_queries(text.name, language_tag), text)
-        candidates = rank_candidates(replies)
-        if all(candidate.location.population < LARGE_CITY_POPULATION for candidate in candidates):
-            fallback_queries = build_fallback_queries(text.name, language_tag)
-            candidates = rank_candidates(replies | await self._run_queries(fallback_queries, text))
-        results = await gather_or_cancel(
-            self._build_search_result(candidate, language_tag)
-            for candidate in candidates[:MAX_RESULT_COUNT]
+        search = CandidateSearch(self._client)
+        candidates = await search.find_candidates(text, language_tag)
+        is_translated = await asyncio.gather(
+            *(
+                self._translate_candidate(candidate, tag)
+                for candidate in candidates[:TRANSLATED_RESULT_COUNT]
+                for tag in {ENGLISH, language_tag} - candidate.locations_by_language.keys()
+            )
         )
-        return compress_model(PlaceSearchResponse(results=results))
+        results = [
+            build_search_result(candidate, language_tag)
+            for index, candidate in enumerate(candidates)
+            if index < TRANSLATED_RESULT_COUNT or language_tag in candidate.locations_by_language
+        ]
+        gzip_body = compress_model(PlaceSearchResponse(results=results[:MAX_RESULT_COUNT]))
+        if search.error or not all(is_translated):
+            raise IncompleteSearchError(gzip_body)
+        return gzip_body
 
     async def _load_place(self, place_id: int, language_tag: str) -> bytes:
-        english, local = await gather_or_cancel(
-            self._get_location(place_id, tag) for tag in (ENGLISH, language_tag)
+        english, local = await asyncio.gather(
+            self._get_location(place_id, ENGLISH), self._get_location(place_id, language_tag)
         )
         return compress_model(build_place_result(english, local, language_tag))
 
-    async def _run_queries(self, queries: list[ProviderQuery], text: SearchText) -> QueryReplies:
-        """Fail if any query fails: without one reply, a village could stand in for a city."""
-        qualifier = f", {text.qualifier}" if text.qualifier else ""
-        replies = await gather_or_cancel(
-            search_locations(self._client, query.name + qualifier, query.language_tag)
-            for query in queries
-        )
-        return dict(zip(queries, replies, strict=True))
-
-    async def _build_search_result(self, candidate: Candidate, language_tag: str) -> PlaceResult:
-        english, local = await gather_or_cancel(
-            self._translate_candidate(candidate, tag) for tag in (ENGLISH, language_tag)
-        )
-        return build_place_result(english, local, language_tag)
-
-    async def _translate_candidate(self, candidate: Candidate, language_tag: str) -> Location:
-        if language_tag in candidate.locations_by_language:
-            return candidate.locations_by_language[language_tag]
+    async def _translate_candidate(self, candidate: Candidate, language_tag: str) -> bool:
+        """Add the candidate's record in `language_tag`. Return whether the lookup succeeded."""
         try:
-            return await self._get_location(candidate.location.id, language_tag)
-        except PlaceNotFoundError:
-            return candidate.location
+            location = await self._get_location(candidate.location.id, language_tag)
+        except (ProviderError, PlaceNotFoundError):
+            return False
+        candidate.locations_by_language[language_tag] = location
+        return True
 
     async def _get_location(self, location_id: int, language_tag: str) -> Location:
         async def load() -> bytes:
@@ -111,6 +111,12 @@ class PlaceService:
 def get_language_tag(language: Language) -> str:
     """Return the provider's tag. It has next to no names under zh-Hans or pt-BR."""
     return language.partition("-")[0]
+
+
+def build_search_result(candidate: Candidate, language_tag: str) -> PlaceResult:
+    local = candidate.locations_by_language.get(language_tag, candidate.location)
+    english = candidate.locations_by_language.get(ENGLISH, local)
+    return build_place_result(english, local, language_tag)
 
 
 def build_place_result(english: Location, local: Location, language_tag: str) -> PlaceResult:
@@ -127,13 +133,3 @@ def build_place_result(english: Location, local: Location, language_tag: str) ->
         longitude=local.longitude,
         timezone=local.timezone,
     )
-
-
-async def gather_or_cancel(coroutines: Iterable[Coroutine[Any, Any, Value]]) -> list[Value]:
-    """Run concurrently. On the first failure, cancel the rest so that they spend no quota."""
-    tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
-    try:
-        return await asyncio.gather(*tasks)
-    finally:
-        for task in tasks:
-            task.cancel()

@@ -73,7 +73,8 @@ class ProviderClient:
         except httpx.HTTPError as error:
             raise self._report_failure(type(error).__name__) from None
         if response.status_code == httpx.codes.BAD_REQUEST:
-            raise self._report_failure("status 400", ProviderBadRequestError)
+            self._log_failure("status 400 (an invalid API key or an unknown place id)")
+            raise ProviderBadRequestError(response.text)
         if response.status_code != httpx.codes.OK:
             raise self._report_failure(f"status {response.status_code}")
         try:
@@ -93,8 +94,11 @@ class ProviderClient:
     def _report_failure(
         self, reason: str, error_type: type[ProviderError] = ProviderError
     ) -> ProviderError:
-        logger.warning("Open-Meteo %s failed: %s", self._subdomain, reason)
+        self._log_failure(reason)
         return error_type(f"The provider failed: {reason}")
+
+    def _log_failure(self, reason: str) -> None:
+        logger.warning("Open-Meteo %s failed: %s", self._subdomain, reason)
 
 
 def parse_retry_after(response: httpx.Response) -> timedelta:

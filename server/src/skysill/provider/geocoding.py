@@ -6,6 +6,11 @@ from skysill.errors import PlaceNotFoundError, ProviderBadRequestError
 from skysill.provider.client import ProviderClient
 
 RESULTS_PER_QUERY = 20
+# A shorter name matches nothing.
+MIN_NAME_LENGTH = 2
+# A shorter name matches only a whole name.
+MIN_PREFIX_LENGTH = 3
+UNKNOWN_ID_REASON = "Location ID not found"
 
 
 class Location(BaseModel):
@@ -40,5 +45,8 @@ async def fetch_location(client: ProviderClient, location_id: int, language_tag:
     parameters: dict[str, str | int] = {"id": location_id, "language": language_tag}
     try:
         return await client.fetch_reply("/v1/get", parameters, Location)
-    except ProviderBadRequestError:
-        raise PlaceNotFoundError("No place has this id") from None
+    except ProviderBadRequestError as error:
+        # An invalid API key also gives status 400, so only the reason identifies an unknown id.
+        if UNKNOWN_ID_REASON in error.body:
+            raise PlaceNotFoundError("No place has this id") from None
+        raise
