@@ -13,7 +13,7 @@ module.exports = {
     '\\.css$': '<rootDir>/src/test/empty-module.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|uniwind|fast-check|pure-rand|suncalc|p-limit|yocto-queue))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|uniwind|fast-check|pure-rand|suncalc|hono|p-limit|yocto-queue))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

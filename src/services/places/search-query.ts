@@ -8,7 +8,11 @@ export type SearchQuery =
 
 /** Composes the text first, so that decomposed Hangul counts by syllable. */
 export function parseSearchQuery(text: string): SearchQuery {
-  const name = text.normalize('NFC').trim();
+  // The server reads what follows a comma as a country, so a leading one would leave no name.
+  const name = text
+    .normalize('NFC')
+    .replace(/^[\s,]+/, '')
+    .trim();
   if (name.length < MIN_QUERY_LENGTH) return { kind: 'tooShort' };
   return name.length > MAX_QUERY_LENGTH ? { kind: 'tooLong' } : { kind: 'valid', name };
 }
