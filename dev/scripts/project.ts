@@ -21,7 +21,7 @@ export function loadEnvironment(): void {
 export function getPythonTool(name: string): string {
   const file = path.join(SERVER_DIRECTORY, '.venv/bin', name);
   if (!existsSync(file)) {
-    throw new SetupError(`server/.venv has no ${name}. Run: poetry -C server install`);
+    throw new SetupError(`server/.venv has no ${name}. Run \`poetry install\` in server/.`);
   }
   return file;
 }
