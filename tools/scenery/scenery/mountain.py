@@ -112,7 +112,7 @@ class MountainSurface:
             altitude > -200
         )
 
-    def create_mesh(self, permanent_snow: Array | None = None, winter_upward: float = 0.49) -> Mesh:
+    def create_mesh(self, permanent_snow: Array | None = None, winter_upward: Array | float = 0.49) -> Mesh:
         """In winter, snow lies where the normal's z exceeds winter_upward."""
         snow = self.compute_permanent_snow() if permanent_snow is None else permanent_snow
         flatness = self.upward + 0.08 * self.fine + 0.08 * self.grain + 0.14 * self.broad

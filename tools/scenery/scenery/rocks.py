@@ -51,10 +51,10 @@ def build_snow_cap(seed: int, sphere: tuple[Array, Array]) -> Mesh:
     """Returns a rounded copy of the rock with this seed, which protrudes from its upper side only."""
     directions, faces = sphere
     x, y, z = directions.T
-    thickness = smoothstep(0.15, 0.6, z + 0.34 * compute_fractal(x, y, z, 0.55, 5, seed + 1, 0.6))
-    radius = compute_block_radius(directions, seed, 18) * (0.86 + 0.17 * thickness)
-    vertices = directions * (radius + 0.024 * compute_fractal(x, y, z, 0.4, 5, seed, 0.58))[:, None] * PROPORTIONS
-    vertices[:, 2] += 0.07 * thickness
+    thickness = smoothstep(0.15, 0.6, z + 0.3 * compute_fractal(x, y, z, 0.55, 6, seed + 1, 0.66))
+    radius = compute_block_radius(directions, seed, 24) * (0.9 + 0.11 * thickness)
+    vertices = directions * (radius + 0.03 * compute_fractal(x, y, z, 0.5, 6, seed, 0.6))[:, None] * PROPORTIONS
+    vertices[:, 2] += 0.055 * thickness
     colors = np.tile(SNOW_COLOR, (len(directions), 1))
     return Mesh(vertices, faces, colors, colors, "matte", is_smooth=True)
 

@@ -92,7 +92,14 @@ def build_sand(points: Array) -> Mesh:
         shade_color(CLAY_COLOR, 0.08 * grain + 0.16 * compute_fractal(x, y, 0, 5, 5, SEED + 13, 0.8)),
         smoothstep(0.9, -0.3, z + 0.6 * patches),
     )
-    snow = compute_normals(points, 1)[..., 0] * -0.7 + 0.3 * tone + 0.22 * streaks + 0.16 * grain - 0.4 * ripples
+    snow = (
+        compute_normals(points, 1)[..., 0] * -0.16
+        - 0.06
+        + 0.3 * tone
+        + 0.2 * (streaks + wind_lines)
+        + 0.16 * grain
+        - 0.4 * ripples
+    )
     return create_terrain_mesh(points, colors, smoothstep(-0.42, 0.0, snow), is_smooth=True)
 
 
@@ -132,10 +139,22 @@ def build_scene(detail: float) -> Scene:
         ambient_tint=(0.45, 0.6, 0.95),
         haze_color="#ab9bb0",
     )
+    lightings = create_lightings(day, golden, haze_factor=1.5)
+    # Sand has almost no pattern of its own, so its shape needs some low side light in every lighting.
+    lightings["overcast"] = replace(
+        lightings["overcast"],
+        sun_azimuth=86,
+        sun_elevation=17,
+        sun_color=(2.1, 2.2, 2.4),
+        ambient_tint=(0.75, 0.9, 1.05),
+        albedo_saturation=0.8,
+    )
+    lightings["night"] = replace(lightings["night"], sun_elevation=23, sun_color=(0.5, 0.9, 1.55))
+    lightings["snow-night"] = replace(lightings["snow-night"], sun_color=(0.4, 0.62, 1.0), ambient_tint=(1, 1, 1))
     return Scene(
         camera=CAMERA,
         terrain=build_sand(ground.build_points(detail, foreground_weight=1)),
         instances=scatter.instances,
-        lightings=create_lightings(day, golden, haze_factor=1.5),
+        lightings=lightings,
         fog=Mist(visibility=420, scale_height=70, patch_size=500),
     )

@@ -86,13 +86,15 @@ def add_ledge(scatter: Scatter) -> None:
     scatter.add(build_pebbles(), stones, scatter.sample_sizes(stones, 0.02, 0.13), tilt=0.3)
     tufts = scatter.sample_positions((4, LEDGE_RANGE), 0.085, 0.5, partial(select_patches, 2))
     grasses = build_grass_tufts(((0.04, 0.075, 0.026), (0.17, 0.15, 0.08)))
-    scatter.add(grasses, tufts, scatter.sample_sizes(tufts, 0.06, 0.3), tilt=0.2)
+    scatter.add(grasses, tufts, scatter.sample_sizes(tufts, 0.06, 0.3), tilt=0.2, season="summer")
     heather_crown = Crown(
         radius=0.7, base_height=0.05, twig_count=120, leaves_per_twig=40, leaf_size=0.028, cluster_radius=0.055
     )
     heathers = [build_broadleaf(seed, heather_crown, ((0.06, 0.08, 0.03), (0.17, 0.085, 0.14))) for seed in range(3)]
     shrubs = scatter.sample_positions((4, LEDGE_RANGE), 0.4, 0.5, partial(select_patches, 3))
     scatter.add(heathers, shrubs, scatter.sample_sizes(shrubs, 0.16, 0.42), tilt=0.2, season="summer")
+    straw = tufts[::25]
+    scatter.add(build_grass_tufts(), straw, scatter.sample_sizes(straw, 0.06, 0.3), tilt=0.2, season="winter")
 
 
 def build_scene(detail: float) -> Scene:
@@ -113,7 +115,10 @@ def build_scene(detail: float) -> Scene:
     scatter.add(birches, trees - (0, 0, 2), scatter.sample_sizes(trees, 7, 17), widths=(1.1, 1.6))
     scatter.add_structure([*build_ferry(), build_wake()], np.array([70, 1150, 0]), 125)
     add_ledge(scatter)
-    day, golden = replace(DAY, sun_azimuth=109, sun_elevation=40), replace(GOLDEN, sun_azimuth=118, sun_elevation=11)
+    day, golden = (
+        replace(DAY, sun_azimuth=109, sun_elevation=40),
+        replace(GOLDEN, sun_azimuth=112, sun_elevation=7, sun_color=(11.5, 4.6, 1.3), shadow_line_height=330),
+    )
     return Scene(
         camera=CAMERA,
         terrain=surface.create_mesh(),

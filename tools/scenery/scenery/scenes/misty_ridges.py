@@ -51,8 +51,8 @@ LEAF_COLORS = ((0.035, 0.075, 0.022), (0.085, 0.13, 0.03))
 
 
 def compute_height(field: Heightfield, x: Array, y: Array) -> Array:
-    summit_distance = np.hypot(np.where(x > PAGODA_X, 0.6, 1.2) * (x - PAGODA_X), 0.8 * (y - PAGODA_Y))
-    roughness = 15 * compute_fractal(x, y, 0, 90, 3, SEED) * smoothstep(10, 60, summit_distance)
+    summit_distance = np.hypot(np.where(x > PAGODA_X, 1.0, 1.25) * (x - PAGODA_X), 0.8 * (y - PAGODA_Y))
+    roughness = 24 * compute_ridged(x, y, 150, 3, SEED) * smoothstep(10, 60, summit_distance)
     summit = PAGODA_Z - 0.8 * np.maximum(summit_distance - 8, 0) + roughness
     viewpoint = CAMERA.height - 21 - 0.48 * y - 0.33 * np.clip(x, -70, 70) - 0.9 * np.maximum(y - 120, 0)
     return np.maximum(field.sample_height(x, y), np.maximum(summit, viewpoint))

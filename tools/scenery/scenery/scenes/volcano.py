@@ -132,13 +132,25 @@ def build_scene(detail: float) -> Scene:
     )
     day, golden = (
         replace(DAY, sun_azimuth=88, sun_elevation=31),
-        replace(GOLDEN, sun_azimuth=95, sun_color=(9.5, 4.6, 1.5)),
+        replace(GOLDEN, sun_azimuth=101, sun_elevation=6, sun_color=(10.5, 4.1, 1.15), ambient_tint=(0.85, 1.15, 1.45)),
+    )
+    lightings = create_lightings(day, golden)
+    lightings["snow-day"] = replace(
+        lightings["snow-day"], sun_elevation=15, sun_color=(5.2, 4.5, 3.5), ambient_tint=(1, 0.95, 0.9)
+    )
+    lightings["snow-night"] = replace(
+        lightings["snow-night"], sun_elevation=17, sun_color=(0.45, 0.68, 1.05), ambient_tint=(1.2, 1.2, 1.2)
+    )
+    snow_cap = smoothstep(820, 850, snow_reach) * smoothstep(0.46, 0.56, surface.upward)
+    # Wind keeps the lava and the ridges between the gullies partly bare.
+    winter_upward = (
+        0.64 + 0.3 * bare_lava + 0.2 * smoothstep(2.6, 1, surface.drainage) * smoothstep(900, 300, z) * (y > 1500)
     )
     return Scene(
         camera=CAMERA,
-        terrain=surface.create_mesh(smoothstep(820, 850, snow_reach) * smoothstep(0.46, 0.56, surface.upward), 0.7),
+        terrain=surface.create_mesh(snow_cap, winter_upward),
         instances=scatter.instances,
-        lightings=create_lightings(day, golden),
+        lightings=lightings,
         fog=Mist(visibility=900, scale_height=240, patch_size=700),
         cloud_shadow_offset=(4.2, 1.6, 0),
     )
