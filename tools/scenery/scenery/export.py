@@ -15,7 +15,7 @@ from scenery.sky_gradient import compose_picture, compute_sky_stops
 
 TERRAIN_QUALITY = 80
 CROP_STEP = 8
-THUMBNAIL_SIZE, THUMBNAIL_TOP = (360, 480), 800
+THUMBNAIL_SIZE, THUMBNAIL_TOP = (360, 480), 480
 PREVIEW_TOP = 880
 
 
@@ -46,9 +46,7 @@ def export_shimmer(scene: Scene, water: Array, output_directory: Path) -> dict[s
 
 def export_thumbnail(scene: Scene, terrain: Array, output_directory: Path) -> None:
     picture = compose_picture(terrain, scene.camera, scene.lightings["day"], THUMBNAIL_TOP)
-    margin = (picture.width - picture.height * THUMBNAIL_SIZE[0] / THUMBNAIL_SIZE[1]) / 2
-    box = (margin, 0, picture.width - margin, picture.height)
-    picture.resize(THUMBNAIL_SIZE, Image.Resampling.LANCZOS, box).save(output_directory / "thumbnail.webp", quality=82)
+    picture.resize(THUMBNAIL_SIZE, Image.Resampling.LANCZOS).save(output_directory / "thumbnail.webp", quality=82)
 
 
 def describe_sky(scene: Scene) -> dict[str, list[dict[str, int | str]]]:
