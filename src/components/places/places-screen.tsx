@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -21,6 +21,9 @@ import { reportSaveFailure } from '@/stores/toast-store';
 import { LocationSwitch } from './location-switch';
 import { PlaceRow } from './place-row';
 
+/** About one screen of rows. The rest are mounted after the tab has opened. */
+const INITIAL_ROW_COUNT = 7;
+
 function renderRow({ item }: { item: Place }): ReactElement {
   return <PlaceRow place={item} />;
 }
@@ -33,6 +36,8 @@ function storeOrder({ data, toIndex }: { data: Place[]; toIndex: number }): void
 export function PlacesScreen(): ReactElement {
   const { t } = useFormatter();
   const places = usePlaces();
+  const rowCount = useDeferredValue(MAX_PLACE_COUNT, INITIAL_ROW_COUNT);
+  const mountedPlaces = useMemo(() => places.slice(0, rowCount), [places, rowCount]);
   const isOnline = useIsOnline();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
@@ -63,7 +68,7 @@ export function PlacesScreen(): ReactElement {
             dragActivationDelay={0}
             activeItemScale={1.02}
             scrollableRef={scrollRef}
-            data={places}
+            data={mountedPlaces}
             renderItem={renderRow}
             onDragEnd={storeOrder}
           />
