@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { loadEnvironment } from './dev/scripts/project';
-import { findChromium, PHONE_OPTIONS } from './e2e/support/browser';
+import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/browser';
 import { APP_URL, USES_DEV_STACK } from './e2e/support/stack';
 
 loadEnvironment();
@@ -18,7 +18,7 @@ export default defineConfig({
     baseURL: APP_URL,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     // Software rendering of the animated scene would otherwise take most of the processor.

@@ -34,7 +34,7 @@ export interface Sample {
 /** Returns the weather at `time`, in epoch seconds. */
 export type WeatherModel = (time: number) => Sample;
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateCosine(from: number, to: number, fraction: number): number {
   return from + ((to - from) * (1 - Math.cos(Math.PI * fraction))) / 2;
 }
 
@@ -47,12 +47,12 @@ function getCurveValue(
   const riseHours = WARMEST_HOUR - COLDEST_HOUR;
   const fallHours = 24 - riseHours;
   if (hour < COLDEST_HOUR) {
-    return interpolate(getHigh(-1), getLow(0), (hour + 24 - WARMEST_HOUR) / fallHours);
+    return interpolateCosine(getHigh(-1), getLow(0), (hour + 24 - WARMEST_HOUR) / fallHours);
   }
   if (hour < WARMEST_HOUR) {
-    return interpolate(getLow(0), getHigh(0), (hour - COLDEST_HOUR) / riseHours);
+    return interpolateCosine(getLow(0), getHigh(0), (hour - COLDEST_HOUR) / riseHours);
   }
-  return interpolate(getHigh(0), getLow(1), (hour - WARMEST_HOUR) / fallHours);
+  return interpolateCosine(getHigh(0), getLow(1), (hour - WARMEST_HOUR) / fallHours);
 }
 
 function getApparentTemperature(temperature: number, windSpeedKmh: number): number {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_PATHS = [
@@ -16,7 +16,7 @@ export const PHONE_OPTIONS = {
   locale: 'en-GB',
 } satisfies BrowserContextOptions;
 
-export function findChromium(): string {
+function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
@@ -25,6 +25,10 @@ export function findChromium(): string {
   if (file === undefined)
     throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return file;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-quic'] };
 }
 
 /** Gives the page a phone's time zone, and the insets of its status bar and home bar. */

@@ -1,13 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { StoreStatus } from '@/services/billing/billing';
+import { buildStoreStatus } from '@/test/billing-stub';
 
 import type { DevState } from '../../dev/dev-store';
+import { openDeveloperPanel } from './developer-panel';
 
 /** The state of a store account, for `fakes`. */
 export function buildAccount(changes: Partial<StoreStatus>): Pick<DevState, 'storeStatus'> {
-  const defaults = { plusExpiresAt: null, isPending: false, previewStartedAt: null };
-  return { storeStatus: { isSubscribed: false, ...defaults, ...changes } };
+  return { storeStatus: buildStoreStatus(changes) };
 }
 
 export const SUBSCRIBER = buildAccount({ isSubscribed: true });
@@ -15,7 +16,7 @@ export const SUBSCRIBER = buildAccount({ isSubscribed: true });
 /** Opens the simulated home screen through the developer panel. */
 export async function openHomeScreen(page: Page): Promise<Locator> {
   await page.evaluate(() => void globalThis.skysillDev.setState({ isPanelButtonVisible: true }));
-  await page.getByRole('button', { name: 'Developer panel' }).click();
+  await openDeveloperPanel(page);
   await page.getByRole('button', { name: 'Home screen' }).click();
   return page.getByTestId('home-screen');
 }

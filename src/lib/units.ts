@@ -18,3 +18,7 @@ export function convertWindSpeed(kmh: number, unit: WindUnit): number {
 export function convertMmToInches(mm: number): number {
   return mm / MM_PER_INCH;
 }
+
+export function convertDegreesToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}

@@ -1,17 +1,17 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { createFormatter, type Formatter } from '@/lib/formatter';
-import { getDisplayOptions, type DisplayOptions } from '@/services/settings/display-options';
+import { createFormatter, type Formatter, type FormatterOptions } from '@/lib/formatter';
+import { getDisplayOptions } from '@/services/settings/display-options';
 
 import { useSettingsStore } from './settings-store';
 
 interface DisplayState {
-  options: DisplayOptions;
+  options: FormatterOptions;
   formatter: Formatter;
 }
 
-function createDisplayState(options: DisplayOptions): DisplayState {
+function createDisplayState(options: FormatterOptions): DisplayState {
   return { options, formatter: createFormatter(options) };
 }
 

@@ -5,7 +5,7 @@ import { forecastRepo } from '@/services/forecast/forecast.repo';
 import { placesRepo } from '@/services/places/places.repo';
 import { savePlace } from '@/services/places/places.service';
 import { buildForecastBody, stubApi } from '@/test/api-stub';
-import { buildClock, buildNetwork } from '@/test/device-stubs';
+import { buildClock, buildOnlineNetwork } from '@/test/device-builder';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildPlace } from '@/test/place-builder';
 
@@ -19,7 +19,7 @@ const data = buildForecastBody(forecast);
 function ensureForecastAt(time: string) {
   return ensureForecast(place, {
     clock: buildClock(getTestInstant(time)),
-    network: buildNetwork(),
+    network: buildOnlineNetwork(),
   });
 }
 

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { UtcOffsets } from '@/lib/local-time';
 import type { Billing, StoreStatus } from '@/services/billing/billing';
+import type { Clock } from '@/services/clock/clock';
+import type { NetworkStatus } from '@/services/network/network-status';
 import type { RefreshServices } from '@/services/refresh/refresh.service';
 
 import {
@@ -9,14 +11,16 @@ import {
   EMPTY_NOTIFICATION_CENTER,
   type NotificationCenterState,
 } from '../../dev/fakes/notification-center';
+import { buildStoreStatus } from './billing-stub';
 import { getTestInstant, TEST_UTC_OFFSETS } from './forecast-builder';
 
-export const FREE_STATUS: StoreStatus = {
-  isSubscribed: false,
-  plusExpiresAt: null,
-  isPending: false,
-  previewStartedAt: null,
-};
+export function buildClock(now: number): Clock {
+  return { getNow: () => now, subscribe: () => () => undefined };
+}
+
+export function buildOnlineNetwork(): NetworkStatus {
+  return { isOnline: () => Promise.resolve(true), subscribe: () => () => undefined };
+}
 
 interface DeviceOptions {
   now?: number;
@@ -42,7 +46,7 @@ export function buildDevice(options: DeviceOptions = {}) {
       subscribe: jest.fn(),
       startPreview: jest.fn(),
       restore: jest.fn(),
-      verify: jest.fn<Promise<StoreStatus>, []>().mockResolvedValue(FREE_STATUS),
+      verify: jest.fn<Promise<StoreStatus>, []>().mockResolvedValue(buildStoreStatus()),
       manageUrl: '',
     } satisfies Billing,
     notifications: createNotificationCenter(center, clock),

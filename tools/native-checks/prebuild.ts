@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { findFiles, PROJECT_ROOT, runCommand } from './project';
+import { findFiles, ROOT_DIRECTORY, runCommand } from './project';
 
 const PLATFORMS = ['android', 'apple'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -21,7 +21,7 @@ export function checkPrebuild(directory: string): void {
   for (const input of findFiles(PREBUILD_INPUTS)) {
     cpSync(input, path.join(directory, path.basename(input)), { recursive: true });
   }
-  symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'));
+  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
 
   process.env.SKYSILL_API_URL = 'https://api.skysill.example';
   runCommand('npx', ['expo', 'prebuild', '--platform', 'all', '--no-install'], directory);

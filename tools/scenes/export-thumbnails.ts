@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import { listScenes } from '@/services/wallpaper/wallpaper-scene';
 import { buildSampleFrame } from '@/test/sample-frames';
 
-import { findChromium } from '../../e2e/support/browser';
+import { getLaunchOptions } from '../../e2e/support/browser';
 import { renderFrameHtml } from './frame-html';
 
 const OUTPUT_DIRECTORY = 'assets/scenes/story-thumbnails';
@@ -21,10 +21,7 @@ const SAMPLE_NAMES: Record<string, string> = {
 
 async function exportThumbnails(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic'],
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage({ viewport: VIEWPORT });
     // Playwright's own screenshots are PNG or JPEG.

@@ -15,7 +15,7 @@ import { CAPTION_POSITIONS } from '@/services/scene/scene-format';
 import { getBitmapMegabytes } from '@/test/bitmap-memory';
 import { buildSampleFrame, SAMPLES } from '@/test/sample-frames';
 
-import { findChromium } from '../../e2e/support/browser';
+import { getLaunchOptions } from '../../e2e/support/browser';
 import { renderFrameHtml } from './frame-html';
 
 const OUTPUT_DIRECTORY = 'output/scenes';
@@ -90,10 +90,7 @@ function findScene(id: string): Scene {
 
 async function renderSheets(scenes: readonly Scene[]): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic'],
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     for (const scene of scenes) {
       const { html, name, pixelRatio } = renderSheet(scene);

@@ -4,7 +4,7 @@ import { chromium } from '@playwright/test';
 import { DEFAULT_SCENE } from '@/services/scene/scene-catalog';
 import { buildSampleFrame } from '@/test/sample-frames';
 
-import { findChromium } from '../../e2e/support/browser';
+import { getLaunchOptions } from '../../e2e/support/browser';
 import { renderFrameHtml } from '../scenes/frame-html';
 
 const OUTPUT_DIRECTORY = 'modules/skysill-wallpaper/android/src/main/res/drawable-nodpi';
@@ -25,10 +25,7 @@ const DRAWABLES = [
 ];
 
 async function exportDrawables(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic'],
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     for (const drawable of DRAWABLES) {
       const page = await browser.newPage({ viewport: drawable.viewport });

@@ -1,6 +1,7 @@
 import type { Formatter } from '@/lib/formatter';
 import { getPrecipitationCategory, isFreezingRain } from '@/services/forecast/weather-code';
 
+import { isUmbrellaLevel } from './rain-level';
 import type { UmbrellaAdvice } from './umbrella';
 
 export const STRONG_WIND_KMH = 39;
@@ -14,9 +15,7 @@ export function getCautions(advice: UmbrellaAdvice): Caution[] {
   const spellCategories = spellCodes.map(getPrecipitationCategory);
   // Thunder and ice matter even in an hour whose probability is low.
   const codes = [...spellCodes, ...advice.rows.map((row) => row.weatherCode)];
-  const expectsRain =
-    (advice.verdict === 'take' || advice.verdict === 'maybe') &&
-    advice.precipitationType === 'rain';
+  const expectsRain = isUmbrellaLevel(advice.verdict) && advice.precipitationType === 'rain';
 
   const cautions: Caution[] = [];
   if (codes.some((code) => getPrecipitationCategory(code) === 'thunder')) cautions.push('thunder');

@@ -27,10 +27,12 @@ export function getRainLevel(row: HourlyRow | null): RainLevel {
   return (precipitationMm ?? 0) >= TAKE_AMOUNT_MM || hasPrecipitationCode(row) ? 'take' : 'none';
 }
 
-/** True for the levels `maybe` and `take`. */
-export function needsUmbrella(row: HourlyRow): boolean {
-  const level = getRainLevel(row);
+export function isUmbrellaLevel(level: RainLevel | null): boolean {
   return level === 'take' || level === 'maybe';
+}
+
+export function needsUmbrella(row: HourlyRow): boolean {
+  return isUmbrellaLevel(getRainLevel(row));
 }
 
 /** True if either model, the probability or the weather code, expects precipitation. */

@@ -19,7 +19,8 @@ import { describeFalling } from './umbrella-headline';
 
 /** From this probability a `none` verdict no longer promises a dry day. */
 const DOUBT_PROBABILITY = 20;
-const MODERATE_RATE_MM_PER_HOUR = 1;
+/** The reason calls rain light only below this rate, which is stricter than the nowcast's bars. */
+const LIGHT_WORDING_LIMIT_MM_PER_HOUR = 1;
 
 const INTENSITY_RANKS: Record<Intensity, number> = { light: 1, moderate: 2, heavy: 3 };
 
@@ -33,7 +34,7 @@ function getSpellIntensity(spells: readonly RainSpell[]): Intensity {
   const maxMm = getMaximum(rows.map((row) => row.precipitationMm)) ?? 0;
   const intensities = rows.map((row) => getPrecipitationIntensity(row.weatherCode));
   if (maxMm >= HEAVY_RATE_MM_PER_HOUR || intensities.includes('heavy')) return 'heavy';
-  const isLight = maxMm > 0 && maxMm < MODERATE_RATE_MM_PER_HOUR;
+  const isLight = maxMm > 0 && maxMm < LIGHT_WORDING_LIMIT_MM_PER_HOUR;
   return isLight && !intensities.includes('moderate') ? 'light' : 'moderate';
 }
 

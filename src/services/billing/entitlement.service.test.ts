@@ -3,8 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import { buildBilling, buildStoreStatus } from '@/test/billing-stub';
-import { buildDevice } from '@/test/device-builder';
-import { buildClock } from '@/test/device-stubs';
+import { buildClock, buildDevice } from '@/test/device-builder';
 
 import type { Billing, StoreStatus } from './billing';
 import { getEntitlement } from './entitlement';

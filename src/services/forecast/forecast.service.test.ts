@@ -4,8 +4,7 @@ import { AxiosError } from 'axios';
 import { replacePlace, savePlace } from '@/services/places/places.service';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import { buildForecastBody, stubApi } from '@/test/api-stub';
-import { buildDevice } from '@/test/device-builder';
-import { buildClock, buildNetwork } from '@/test/device-stubs';
+import { buildClock, buildOnlineNetwork, buildDevice } from '@/test/device-builder';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildPlace } from '@/test/place-builder';
 
@@ -15,7 +14,7 @@ import { refreshForecast } from './forecast.service';
 const place = buildPlace({ latitude: 48.20849, longitude: 16.37208 });
 const forecast = buildForecast();
 const data = buildForecastBody(forecast);
-const dependencies = { clock: buildClock(getTestInstant('09:00')), network: buildNetwork() };
+const dependencies = { clock: buildClock(getTestInstant('09:00')), network: buildOnlineNetwork() };
 
 beforeEach(async () => {
   await AsyncStorage.clear();

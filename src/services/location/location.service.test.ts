@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { placesRepo } from '@/services/places/places.repo';
-import { buildClock } from '@/test/device-stubs';
+import { buildClock } from '@/test/device-builder';
 
 import type { LocationProvider } from './location-provider';
 import { enableCurrentLocation, updateCurrentLocation } from './location.service';

@@ -1,18 +1,16 @@
+import { convertDegreesToRadians } from '@/lib/units';
+
 import type { Coordinates } from './place';
 
 const EARTH_RADIUS_KM = 6371;
 
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
 /** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceKm(first: Coordinates, second: Coordinates): number {
   const haversine =
-    Math.sin(toRadians(second.latitude - first.latitude) / 2) ** 2 +
-    Math.cos(toRadians(first.latitude)) *
-      Math.cos(toRadians(second.latitude)) *
-      Math.sin(toRadians(second.longitude - first.longitude) / 2) ** 2;
+    Math.sin(convertDegreesToRadians(second.latitude - first.latitude) / 2) ** 2 +
+    Math.cos(convertDegreesToRadians(first.latitude)) *
+      Math.cos(convertDegreesToRadians(second.latitude)) *
+      Math.sin(convertDegreesToRadians(second.longitude - first.longitude) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 

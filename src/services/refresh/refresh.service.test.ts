@@ -12,7 +12,8 @@ import { deleteAllData } from '@/services/settings/delete-all-data';
 import { updateSettings } from '@/services/settings/settings.repo';
 import { updateWallpaperSettings } from '@/services/wallpaper/wallpaper-settings.repo';
 import { buildForecastBody, stubApi } from '@/test/api-stub';
-import { buildDevice, FREE_STATUS } from '@/test/device-builder';
+import { buildStoreStatus } from '@/test/billing-stub';
+import { buildDevice } from '@/test/device-builder';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildPlace } from '@/test/place-builder';
 import { seedPlace, seedSettings } from '@/test/record-seeds';
@@ -246,7 +247,7 @@ describe('deleteAllData', () => {
     device.services.billing.verify.mockImplementation(async () => {
       await deleteAllData(device.services);
       deletion.resolve();
-      return FREE_STATUS;
+      return buildStoreStatus();
     });
 
     await runRefresh(device.services);

@@ -1,7 +1,9 @@
 import type { en } from '@/i18n/locales/en';
+import { createCache } from '@/lib/cache';
 import type { Formatter } from '@/lib/formatter';
 import { getLocalMinutes, MINUTES_PER_HOUR } from '@/lib/local-time';
 import { describeOutfit } from '@/services/advice/outfit';
+import { isUmbrellaLevel } from '@/services/advice/rain-level';
 import { describeSpoiler, getSkySpoiler, type SkySpoiler } from '@/services/advice/sky-spoiler';
 import { describeHeadline } from '@/services/advice/umbrella-headline';
 import type { CurrentConditions, Forecast } from '@/services/forecast/forecast';
@@ -12,7 +14,6 @@ import {
   isFreezingRain,
 } from '@/services/forecast/weather-code';
 
-import { createCache } from './cache';
 import type { SceneAdvice } from './scene-conditions';
 
 export type CaptionText = { temperature: string; line: string };
@@ -87,7 +88,7 @@ function describeDetail(
   formatter: Formatter,
 ): string {
   const isFalling = umbrella.fallingCode !== null;
-  const needsUmbrella = umbrella.verdict === 'take' || umbrella.verdict === 'maybe';
+  const needsUmbrella = isUmbrellaLevel(umbrella.verdict);
   const spoiler = getSkySpoiler(forecast, umbrella);
   if (spoiler && !(needsUmbrella && isMinorChange(spoiler, isFalling))) {
     return describeSpoiler(spoiler, formatter);

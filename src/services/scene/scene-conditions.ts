@@ -1,13 +1,14 @@
 import type { Outfit } from '@/constants/outfits';
 import { getLocalDate, getUtcOffsetMs } from '@/lib/local-time';
 import { getOutfitAdvice, type OutfitAdvice } from '@/services/advice/outfit';
+import { isUmbrellaLevel } from '@/services/advice/rain-level';
 import { getUmbrellaAdvice, type UmbrellaAdvice } from '@/services/advice/umbrella';
 import type { Forecast } from '@/services/forecast/forecast';
 import { getDailyRow } from '@/services/forecast/forecast-rows';
 import { getUtcOffsets } from '@/services/forecast/utc-offsets';
 import type { Coordinates } from '@/services/places/place';
 
-import { getSceneWeather, NO_WEATHER, type SceneWeather } from './scene-weather';
+import { getSceneWeather, type SceneWeather } from './scene-weather';
 import {
   getMoonState,
   getSunStateFromAltitude,
@@ -50,7 +51,7 @@ function getUmbrellaState(
   if (weather.rain > 0) return 'open';
   // For snow the advice is to dress for it, and names no umbrella.
   if (advice?.precipitationType !== 'rain') return 'absent';
-  return advice.verdict === 'take' || advice.verdict === 'maybe' ? 'closed' : 'absent';
+  return isUmbrellaLevel(advice.verdict) ? 'closed' : 'absent';
 }
 
 export function getSunState({ place, forecast, now }: SceneMoment): SunState {
@@ -67,7 +68,7 @@ export function getSceneConditions(
   advice: SceneAdvice | null,
 ): SceneConditions {
   const { place, forecast, now } = moment;
-  const weather = forecast ? getSceneWeather(forecast, now) : NO_WEATHER;
+  const weather = getSceneWeather(forecast, now);
   return {
     sun: getSunState(moment),
     moon: getMoonState(place?.latitude ?? 0, now),

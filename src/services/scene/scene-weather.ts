@@ -73,8 +73,9 @@ function getSkyEffects(code: number, cloudCoverPercent: number | null): Partial<
   }
 }
 
-/** Returns `NO_WEATHER` outside the forecast; a missing value adds no effect. */
-export function getSceneWeather(forecast: Forecast, now: number): SceneWeather {
+/** Returns `NO_WEATHER` without a forecast or outside it; a missing value adds no effect. */
+export function getSceneWeather(forecast: Forecast | null, now: number): SceneWeather {
+  if (!forecast) return NO_WEATHER;
   const conditions = getConditionsAt(forecast, now);
   if (!conditions) return NO_WEATHER;
 

@@ -27,5 +27,8 @@ export type Scene = {
 /** The rows that a top caption of two lines covers on a phone. */
 export const TOP_CAPTION_BAND = { top: 470, bottom: 880 } as const;
 
+/** The rows of the canvas that Today's header shows. */
+export const HEADER_CROP_HEIGHT = 1480;
+
 /** The share of the header crop, from its top start corner, that Today's text may cover. */
 export const HEADER_TEXT_AREA = { width: 0.6, height: 0.52 } as const;

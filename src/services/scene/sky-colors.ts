@@ -4,7 +4,7 @@ import type { Coordinates } from '@/services/places/place';
 import { formatColor, getOverlayOpacity, mixColors, type Rgb, WHITE } from './color';
 import { getScrimColor } from './header-scrim';
 import { getSunState } from './scene-conditions';
-import { getSceneWeather, NO_WEATHER } from './scene-weather';
+import { getSceneWeather } from './scene-weather';
 import { getLighting } from './sky-lighting';
 
 /** The two ends of a vertical gradient, as `#rrggbb`. */
@@ -16,7 +16,7 @@ export function getSkyColors(
   forecast: Forecast | null,
   now: number,
 ): SkyColors {
-  const weather = forecast ? getSceneWeather(forecast, now) : NO_WEATHER;
+  const weather = getSceneWeather(forecast, now);
   const { skyTop, skyMiddle, skyLow } = getLighting(getSunState({ place, forecast, now }), weather);
   const scrim = getScrimColor(skyTop);
   const bottom = mixColors(skyMiddle, skyLow, 0.35);

@@ -1,13 +1,16 @@
 import { getMoonIllumination, getPosition, type MoonIllumination } from 'suncalc';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
+import { createCache } from '@/lib/cache';
+import { convertDegreesToRadians } from '@/lib/units';
 import type { Coordinates } from '@/services/places/place';
 
-import { createCache } from './cache';
 import { clamp, floorMod, getFraction, quantize } from './scene-math';
 
 export const NIGHT_LEVEL = -1;
 export const DAY_LEVEL = 3;
+/** tools/scenery/sky/celestial.py renders a sprite for each phase except the new moon. */
+export const MOON_PHASE_COUNT = 24;
 
 export type SunState = {
   /**
@@ -28,12 +31,9 @@ export type MoonState = {
   isLitOnRight: boolean;
 };
 
-export type SunTimes = { sunrise: number; sunset: number };
-
 const TWILIGHT_BAND_MS = 30 * MINUTE_MS;
 const TWILIGHT_BAND_DEGREES = 6;
 const ARC_TOP_DEGREES = 25;
-const MOON_PHASE_COUNT = 24;
 const MOON_SAMPLE_INTERVAL_MS = 12 * HOUR_MS;
 
 function createSunState(state: SunState): SunState {
@@ -47,10 +47,13 @@ function createSunState(state: SunState): SunState {
 }
 
 /**
- * Treats `sunTimes` as repeating every 24 hours, so a sunset after midnight also lights the first
+ * Treats the two times as repeating every 24 hours, so a sunset after midnight also lights the first
  * minutes of its own date.
  */
-export function getSunStateFromTimes({ sunrise, sunset }: SunTimes, now: number): SunState {
+export function getSunStateFromTimes(
+  { sunrise, sunset }: { sunrise: number; sunset: number },
+  now: number,
+): SunState {
   const dayLengthMs = floorMod(sunset - sunrise, DAY_MS);
   const sinceSunriseMs = floorMod(now - sunrise, DAY_MS);
   const isDay = sinceSunriseMs <= dayLengthMs;
@@ -68,7 +71,7 @@ export function getSunStateFromTimes({ sunrise, sunset }: SunTimes, now: number)
 
 export function getSunStateFromAltitude(coordinates: Coordinates, now: number): SunState {
   const position = getPosition(new Date(now), coordinates.latitude, coordinates.longitude);
-  const eastward = Math.sin((position.azimuth * Math.PI) / 180);
+  const eastward = Math.sin(convertDegreesToRadians(position.azimuth));
   return createSunState({
     level: position.altitude / TWILIGHT_BAND_DEGREES,
     isMorning: eastward > 0,
@@ -96,4 +99,9 @@ export function getMoonState(latitude: number, now: number): MoonState {
   const phase = quantize(illumination.phase, MOON_PHASE_COUNT) % 1;
   const isWaxing = phase < 0.5;
   return { phase, isLitOnRight: latitude >= 0 ? isWaxing : !isWaxing };
+}
+
+/** The share of the moon's disc that is lit, from 0 to 1. */
+export function getMoonLitFraction({ phase }: MoonState): number {
+  return (1 - Math.cos(2 * Math.PI * phase)) / 2;
 }

@@ -1,4 +1,5 @@
-import { createCache } from './cache';
+import { createCache } from '@/lib/cache';
+
 import type { Keyframe, Layer, Track, TrackProperty } from './scene-format';
 import { quantize } from './scene-math';
 

@@ -1,19 +1,13 @@
 import { getCalendars, getLocales, type Locale } from 'expo-localization';
 
 import { LANGUAGES, type Language } from '@/constants/languages';
-import type { TemperatureUnit, WindUnit } from '@/constants/units';
+import type { WindUnit } from '@/constants/units';
+import type { FormatterOptions } from '@/lib/formatter';
 
 import type { Settings } from './settings.repo';
 
 /** Regions whose weather services report wind in metres per second. */
 const METRES_PER_SECOND_REGIONS = new Set(['KR', 'JP', 'NO', 'SE', 'FI', 'DK', 'IS', 'RU']);
-
-export interface DisplayOptions {
-  language: Language;
-  temperatureUnit: TemperatureUnit;
-  windUnit: WindUnit;
-  uses24HourClock: boolean;
-}
 
 /** Returns the first of `languageTags` that the app has, whatever its region, or English. */
 export function matchLanguage(languageTags: string[]): Language {
@@ -35,7 +29,7 @@ function getRegionalWindUnit({ regionCode }: Locale): WindUnit {
 }
 
 /** Combines the user's choices with the device's language, region and clock format. */
-export function getDisplayOptions(settings: Settings): DisplayOptions {
+export function getDisplayOptions(settings: Settings): FormatterOptions {
   const locales = getLocales();
   return {
     language: settings.language ?? matchLanguage(locales.map((locale) => locale.languageTag)),

@@ -5,7 +5,7 @@ import { getWeatherIconId } from '@/services/forecast/weather-code';
 import { formatColor, mixColors } from '@/services/scene/color';
 import { listFrameInstants } from '@/services/scene/frame-schedule';
 import { getSunState, type SceneMoment } from '@/services/scene/scene-conditions';
-import { getSceneWeather, NO_WEATHER } from '@/services/scene/scene-weather';
+import { getSceneWeather } from '@/services/scene/scene-weather';
 import { getLighting } from '@/services/scene/sky-lighting';
 
 const COLOR_STEP_COUNT = 72;
@@ -23,7 +23,7 @@ export interface PreviewTimeline {
 }
 
 function getSkyColor(moment: SceneMoment): string {
-  const weather = moment.forecast ? getSceneWeather(moment.forecast, moment.now) : NO_WEATHER;
+  const weather = getSceneWeather(moment.forecast, moment.now);
   const { skyMiddle, skyLow } = getLighting(getSunState(moment), weather);
   return formatColor(mixColors(skyMiddle, skyLow, 0.5));
 }

@@ -8,8 +8,7 @@ import type { WallpaperTimeline } from '@/services/scene/scene-format';
 import { decodeTimelineFrame, selectTimelineFrame } from '@/services/scene/timeline-codec';
 import { deleteAllData } from '@/services/settings/delete-all-data';
 import { updateSettings } from '@/services/settings/settings.repo';
-import { buildDevice } from '@/test/device-builder';
-import { buildClock } from '@/test/device-stubs';
+import { buildClock, buildDevice } from '@/test/device-builder';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildPlace } from '@/test/place-builder';
 

@@ -23,7 +23,7 @@ const EPOCH = 0;
 const CLEARED_KEY = 'cleared';
 
 /** Keeps an older timeline from replacing a newer one. */
-const withPublishLock = pLimit(1);
+const withTimelineLock = pLimit(1);
 
 async function publishTimeline(host: LiveWallpaperHost, now: number): Promise<void> {
   const choices = await wallpaperSettingsRepo.read();
@@ -65,7 +65,7 @@ export async function publishWallpaper({
   clock,
 }: Pick<Services, 'wallpaper' | 'clock'>): Promise<void> {
   if (!wallpaper.supportsLiveWallpaper) return;
-  await withPublishLock(() => publishTimeline(wallpaper, clock.getNow()));
+  await withTimelineLock(() => publishTimeline(wallpaper, clock.getNow()));
 }
 
 /** Publishes the timeline, then opens the system's preview, where the user confirms it. */

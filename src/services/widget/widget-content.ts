@@ -1,3 +1,4 @@
+import { createCache } from '@/lib/cache';
 import type { Formatter } from '@/lib/formatter';
 import { type DayTile, type DayTiles, getDayTiles } from '@/services/advice/day-tiles';
 import { getUmbrellaAdvice } from '@/services/advice/umbrella';
@@ -7,7 +8,6 @@ import type { Forecast } from '@/services/forecast/forecast';
 import { getConditionsAt } from '@/services/forecast/forecast-rows';
 import { isStale } from '@/services/forecast/freshness';
 import { describeCondition, getWeatherIconId } from '@/services/forecast/weather-code';
-import { createCache } from '@/services/scene/cache';
 
 import type { WidgetContent, WidgetDayPart } from './widget-timeline';
 

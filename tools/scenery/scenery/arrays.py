@@ -1,4 +1,4 @@
-"""Array types and small numpy helpers."""
+"""Array types and small numpy functions."""
 
 from typing import Any, TypeAlias
 

@@ -11,6 +11,7 @@ from scenery.tone import parse_hex_color
 
 FOG_TOP = 720
 FOG_SIZE = (720, 840)
+# Thin and dense. text-scrim.ts computes text contrast from the same colours.
 FOG_COLORS = {"fog-day": ("#b4bcc5", "#ccd2d8"), "fog-night": ("#34445c", "#45566f")}
 FOG_SLICE_COUNT, FOG_RANGE = 40, 9000
 SHIMMER_COLORS = ("#04121a", "#c4d8e6")

@@ -1,13 +1,12 @@
 import { type Layer, type Point, type Rect, SCENE_WIDTH } from '../scene-format';
 import { getFraction, interpolate, quantize } from '../scene-math';
-
+import { getMoonLitFraction, MOON_PHASE_COUNT } from '../sky-position';
 import { createLinearTrack, createOscillatingTrack } from '../tracks';
 import { getSunHeight } from './lighting-blend';
 import type { RealisticContext } from './scenery';
 import { getSpriteSource } from './sprite-source';
 
 const MOON_SIZE = 92;
-const MOON_PHASE_COUNT = 24;
 const MOON_GLOW_SIZE = 760;
 const SUN_GLARE_SIZE = 1300;
 const SUN_GLOW_SIZE = 1500;
@@ -72,7 +71,7 @@ export function buildMoonLayers(context: RealisticContext): Layer[] {
   const { sun, moon, weather } = context;
   if (moon.phase === 0) return [];
   const opacity = getFraction(sun.level, -0.2, -0.5) * (1 - weather.overcast);
-  const litFraction = (1 - Math.cos(2 * Math.PI * moon.phase)) / 2;
+  const litFraction = getMoonLitFraction(moon);
   const isWaxing = moon.phase < 0.5;
   const center = getMoonCenter(context);
   const discName = `moon-${Math.round(moon.phase * MOON_PHASE_COUNT)}`;

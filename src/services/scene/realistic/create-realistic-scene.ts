@@ -1,10 +1,11 @@
 import { formatColor } from '../color';
-import { HEADER_TEXT_AREA, type Scene } from '../scene';
+import { HEADER_CROP_HEIGHT, HEADER_TEXT_AREA, type Scene } from '../scene';
 import { type Rect, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
+import { buildSkyLayer } from '../sky-layer';
 import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
 import { buildCloudLayers, buildDeckLayers } from './cloud-layers';
 import type { RealisticContext, Scenery } from './scenery';
-import { buildSkyLayer, getSkyGradient, getSkyPalette } from './sky-gradient';
+import { getSkyGradient, getSkyPalette, listSkyStops } from './sky-gradient';
 import {
   buildFogLayers,
   buildShimmerLayers,
@@ -24,7 +25,6 @@ import {
   SHADE_SLOT,
 } from './weather-layers';
 
-const HEADER_CROP_HEIGHT = 1480;
 const WEATHER_PALETTE = {
   [SHADE_SLOT]: formatColor(SHADE_COLOR),
   [FLASH_SLOT]: formatColor(FLASH_COLOR),
@@ -38,7 +38,7 @@ function getHeaderCrop({ skylineY }: Scenery): Rect {
 
 /** `id` names the directory in assets/scenes/realistic/, and `scenery` is the scene.json in it. */
 export function createRealisticScene(id: string, scenery: Scenery): Scene {
-  const skyLayer = buildSkyLayer(scenery);
+  const skyLayer = buildSkyLayer(listSkyStops(scenery));
   const headerCrop = getHeaderCrop(scenery);
 
   return {

@@ -1,6 +1,6 @@
 import { desaturateColor, formatColor, mixColors, parseColor, type Rgb } from '../color';
-import { type Layer, type Palette, SCENE_HEIGHT, SCENE_RECT } from '../scene-format';
-import { getFraction, interpolate, quantize } from '../scene-math';
+import type { Palette } from '../scene-format';
+import { getFraction, interpolate } from '../scene-math';
 import { DAY_LEVEL, NIGHT_LEVEL } from '../sky-position';
 import { getDaylight } from './lighting-blend';
 import type { RealisticContext, Scenery, SkyStop } from './scenery';
@@ -69,10 +69,14 @@ function getOvercastColor({ scenery, sun, weather }: RealisticContext, y: number
   return mixColors(night, sampleScenerySky(scenery.sky.overcast, y), getDaylight(sun, weather));
 }
 
+/** `STOPS`, each with its row on the canvas. */
+export function listSkyStops({ horizonY }: Scenery): ((typeof STOPS)[number] & { y: number })[] {
+  return STOPS.map((stop) => ({ ...stop, y: stop.depth * horizonY }));
+}
+
 /** Mixes the skies that the terrain was rendered under, so that its haze and reflections match. */
 export function getSkyGradient(context: RealisticContext): SkyGradient {
-  return STOPS.map(({ slot, depth, dawn, dusk }) => {
-    const y = depth * context.scenery.horizonY;
+  return listSkyStops(context.scenery).map(({ slot, y, dawn, dusk }) => {
     const clear = getClearColor(context, y, parseColor(context.sun.isMorning ? dawn : dusk));
     return {
       slot,
@@ -84,19 +88,4 @@ export function getSkyGradient(context: RealisticContext): SkyGradient {
 
 export function getSkyPalette(gradient: SkyGradient): Palette {
   return Object.fromEntries(gradient.map(({ slot, color }) => [slot, formatColor(color)]));
-}
-
-export function buildSkyLayer({ horizonY }: Scenery): Layer {
-  const stops = STOPS.map(({ slot, depth }) => ({
-    offset: quantize((depth * horizonY) / SCENE_HEIGHT, 1000),
-    slot,
-    opacity: 1,
-  }));
-  return {
-    id: 'sky',
-    source: { type: 'gradient', stops },
-    rect: SCENE_RECT,
-    opacity: 1,
-    tracks: [],
-  };
 }

@@ -31,7 +31,7 @@ const CAPTION_FILTER_AREA: Rect = [
 ];
 /** The most that the glare of the sun lightens the sky behind text. */
 const GLARE_AT_TEXT = 0.06;
-/** The range of colours in the fog images. */
+/** The range of colours in the fog images: `FOG_COLORS` in tools/scenery/scenery/overlays.py. */
 const THIN_FOG: FogColors = { day: parseColor('#b4bcc5'), night: parseColor('#34445c') };
 const DENSE_FOG: FogColors = { day: parseColor('#ccd2d8'), night: parseColor('#45566f') };
 

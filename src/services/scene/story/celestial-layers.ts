@@ -1,7 +1,7 @@
 import { createRandom } from '../random';
 import { type Layer, type Point, type Rect, SCENE_WIDTH, type Size } from '../scene-format';
 import { getFraction, interpolate, quantize } from '../scene-math';
-import type { MoonState } from '../sky-position';
+import { getMoonLitFraction, type MoonState } from '../sky-position';
 import { createOscillatingTrack } from '../tracks';
 import { art } from './generated/common';
 import type { StoryContext } from './story-context';
@@ -93,7 +93,7 @@ export function buildMoonLayers(context: StoryContext): Layer[] {
   if (opacity === 0) return [];
 
   const center = getArcPoint(context, interpolate(0.8, 1, sun.arcHeight));
-  const litFraction = (1 - Math.cos(2 * Math.PI * moon.phase)) / 2;
+  const litFraction = getMoonLitFraction(moon);
   const litPath = getMoonLitPath(moon);
   const markup =
     `<defs><clipPath id='moon-lit'><path d='${litPath}'/></clipPath></defs>` +

@@ -1,9 +1,10 @@
 import { buildCaptionScrim, type CaptionScrim } from '../caption-scrim';
 import { mixColors, type Rgb } from '../color';
 import { buildHeaderScrim, getScrimColor } from '../header-scrim';
-import { HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
-import { type Layer, type Rect, SCENE_HEIGHT, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
-import { getFraction, quantize } from '../scene-math';
+import { HEADER_CROP_HEIGHT, HEADER_TEXT_AREA, type Scene, TOP_CAPTION_BAND } from '../scene';
+import { type Layer, type Rect, SCENE_RECT, SCENE_WIDTH } from '../scene-format';
+import { getFraction } from '../scene-math';
+import { buildSkyLayer } from '../sky-layer';
 import { dimOvercastSky, getLighting, type Lighting } from '../sky-lighting';
 import { buildFlashLayers, buildSkyFogLayers, FLASH_OPACITY } from './atmosphere-layers';
 import { buildMoonLayers, buildStarLayers, buildSunLayers } from './celestial-layers';
@@ -15,34 +16,12 @@ import type { StoryContext } from './story-context';
 import { createPaletteBuilder, getSunGlowColor, LIGHTNING_COLOR } from './story-palette';
 import type { StorySceneDefinition } from './story-scene';
 
-const HEADER_CROP_HEIGHT = 1480;
 const SKY_MIDDLE_Y = 760;
 /** The most that the glow of the sun tints the sky behind a top caption. */
 const GLOW_AT_CAPTION = 0.12;
 
 function getSkyLowY(scene: StorySceneDefinition): number {
   return SKY_MIDDLE_Y + 0.58 * (scene.horizonY - SKY_MIDDLE_Y);
-}
-
-function buildSkyLayer(scene: StorySceneDefinition): Layer {
-  const rowsBySlot = {
-    'sky-top': 0,
-    'sky-middle': SKY_MIDDLE_Y,
-    'sky-low': getSkyLowY(scene),
-    'sky-horizon': scene.horizonY,
-  };
-  const stops = Object.entries(rowsBySlot).map(([slot, y]) => ({
-    offset: quantize(y / SCENE_HEIGHT, 1000),
-    slot,
-    opacity: 1,
-  }));
-  return {
-    id: 'sky',
-    source: { type: 'gradient', stops },
-    rect: SCENE_RECT,
-    opacity: 1,
-    tracks: [],
-  };
 }
 
 function getSkyColorAt(y: number, scene: StorySceneDefinition, lighting: Lighting): Rgb {
@@ -96,7 +75,12 @@ function canEnterCrop({ rect, tracks }: Layer, crop: Rect): boolean {
 }
 
 export function createStoryScene(scene: StorySceneDefinition): Scene {
-  const skyLayer = buildSkyLayer(scene);
+  const skyLayer = buildSkyLayer([
+    { slot: 'sky-top', y: 0 },
+    { slot: 'sky-middle', y: SKY_MIDDLE_Y },
+    { slot: 'sky-low', y: getSkyLowY(scene) },
+    { slot: 'sky-horizon', y: scene.horizonY },
+  ]);
   const headerCrop: Rect = [0, scene.headerTop, SCENE_WIDTH, HEADER_CROP_HEIGHT];
   const getPalette = createPaletteBuilder(scene);
 

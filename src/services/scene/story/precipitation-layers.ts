@@ -1,4 +1,5 @@
-import { createCache } from '../cache';
+import { createCache } from '@/lib/cache';
+
 import { createRandom } from '../random';
 import type { SceneComposition } from '../scene';
 import type { Layer, Size, SvgSource } from '../scene-format';

@@ -1,4 +1,5 @@
-import { createCache } from '../cache';
+import { createCache } from '@/lib/cache';
+
 import { getPaleScrimColor, PALE_SCRIM_SLOT } from '../caption-scrim';
 import { formatColor, mixColors, parseColor, type Rgb, WHITE } from '../color';
 import { getScrimColor, SCRIM_SLOT } from '../header-scrim';

@@ -32,6 +32,9 @@ export type ArtPlane = {
   visibleWhen?: Visibility;
 };
 
+/** The shared fields of the planes that draw a lamp's soft light after dark. */
+export const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
+
 /** A bank of fog centred on row `y`, drawn in fog and, thinly, in rain and snow. */
 export type FogPlane = { type: 'fog'; y: number; height: number };
 

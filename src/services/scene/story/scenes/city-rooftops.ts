@@ -1,6 +1,7 @@
 import { createLinearTrack, createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/city-rooftops';
+import { LAMPLIGHT } from '../story-scene';
 
 export const cityRooftops = createStoryScene({
   id: 'city-rooftops',
@@ -62,7 +63,7 @@ export const cityRooftops = createStoryScene({
     { type: 'fog', y: 1860, height: 260 },
     { type: 'art', id: 'terrace', art: art.terrace },
     { type: 'art', id: 'lemon-tree', art: art.lemonTree, pivot: [1150, 2076], swayDegrees: 4 },
-    { type: 'art', id: 'lamplight', art: art.lamplight, resolution: 0.25, visibleWhen: 'dark' },
+    { ...LAMPLIGHT, id: 'lamplight', art: art.lamplight },
     { type: 'character', position: 'main', feet: [720, 2130], height: 230 },
     { type: 'art', id: 'flowers', art: art.flowers, pivot: [1160, 2430], swayDegrees: 2.5 },
   ],

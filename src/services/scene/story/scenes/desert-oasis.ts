@@ -1,6 +1,7 @@
 import { createLinearTrack, createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/desert-oasis';
+import { LAMPLIGHT } from '../story-scene';
 
 export const desertOasis = createStoryScene({
   id: 'desert-oasis',
@@ -63,7 +64,7 @@ export const desertOasis = createStoryScene({
     // Tints the orange sand with the sky, which moonlight alone would leave grey.
     { type: 'art', id: 'dune-shade', art: art.duneShade, resolution: 0.25, visibleWhen: 'dark' },
     { type: 'art', id: 'camp', art: art.camp },
-    { type: 'art', id: 'lamplight', art: art.lamplight, resolution: 0.25, visibleWhen: 'dark' },
+    { ...LAMPLIGHT, id: 'lamplight', art: art.lamplight },
     { type: 'character', position: 'main', feet: [710, 2110], height: 230 },
     { type: 'art', id: 'palm-trunk', art: art.palmTrunk },
     { type: 'art', id: 'palm-crown', art: art.palmCrown, pivot: [233, 1345], swayDegrees: 6 },

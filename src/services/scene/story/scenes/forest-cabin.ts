@@ -2,9 +2,8 @@ import type { Track } from '../../scene-format';
 import { createLinearTrack, createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/forest-cabin';
-import type { ArtPlane } from '../story-scene';
+import { type ArtPlane, LAMPLIGHT } from '../story-scene';
 
-const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
 const SMOKE_PERIOD_MS = 17_500;
 const CASCADE_PERIOD_MS = 2200;
 

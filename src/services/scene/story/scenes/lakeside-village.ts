@@ -1,8 +1,8 @@
 import { createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/lakeside-village';
+import { LAMPLIGHT } from '../story-scene';
 
-const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
 const FLOWERS = { type: 'art', art: art.flowers, swayDegrees: 2.5 } as const;
 
 export const lakesideVillage = createStoryScene({

@@ -2,8 +2,8 @@ import type { Track } from '../../scene-format';
 import { createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/lighthouse-coast';
+import { LAMPLIGHT } from '../story-scene';
 
-const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
 const BEAM_PERIOD_MS = 9000;
 const WAVE_PERIOD_MS = 7400;
 

@@ -1,6 +1,7 @@
 import { createLinearTrack, createOscillatingTrack } from '../../tracks';
 import { createStoryScene } from '../create-story-scene';
 import { art } from '../generated/rice-terraces';
+import { LAMPLIGHT } from '../story-scene';
 
 export const riceTerraces = createStoryScene({
   id: 'rice-terraces',
@@ -44,7 +45,7 @@ export const riceTerraces = createStoryScene({
     { type: 'character', position: 'raised', feet: [680, 1716], height: 185 },
     { type: 'fog', y: 1850, height: 260 },
     { type: 'art', id: 'paddies', art: art.paddies },
-    { type: 'art', id: 'lamplight', art: art.lamplight, resolution: 0.25, visibleWhen: 'dark' },
+    { ...LAMPLIGHT, id: 'lamplight', art: art.lamplight },
     { type: 'character', position: 'main', feet: [750, 2110], height: 230 },
     {
       type: 'art',

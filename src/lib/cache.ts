@@ -1,7 +1,7 @@
 /** Returns the value stored under `key`, or stores the result of `compute`. */
 export type Cache<Value> = (key: string | number, compute: () => Value) => Value;
 
-/** Spares a timeline's hundreds of frames from repeating work. It empties itself at `maxSize` entries. */
+/** Creates a memoisation cache that empties itself at `maxSize` entries. */
 export function createCache<Value extends object | string>(maxSize: number): Cache<Value> {
   const values = new Map<string | number, Value>();
   return (key, compute) => {
