@@ -13,7 +13,7 @@ const german = buildFormatter({ language: 'de' });
 const arabic = buildFormatter({ language: 'ar' });
 
 describe('temperatures', () => {
-  it.each([
+  test.each([
     [-0.3, '0°'],
     [-7.2, '-7°'],
     [19.5, '20°'],
@@ -22,7 +22,7 @@ describe('temperatures', () => {
     expect(metric.formatTemperature(celsius)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [-17.9, '0°'],
     [20, '68°'],
     [-40, '-40°'],
@@ -30,17 +30,17 @@ describe('temperatures', () => {
     expect(imperial.formatTemperature(celsius)).toBe(expected);
   });
 
-  it('converts a difference without the Fahrenheit offset', () => {
+  test('converts a difference without the Fahrenheit offset', () => {
     expect(imperial.formatTemperatureDifference(12 - 20)).toBe('14°');
   });
 
-  it('isolates the sign, digits and degree in Arabic', () => {
+  test('isolates the sign, digits and degree in Arabic', () => {
     expect(arabic.formatTemperature(-7)).toBe('\u2066-7°\u2069');
   });
 });
 
 describe('other measurements', () => {
-  it.each([
+  test.each([
     ['kmh', '36\u00a0km/h'],
     ['mph', '22\u00a0mph'],
     ['ms', '10\u00a0m/s'],
@@ -48,7 +48,7 @@ describe('other measurements', () => {
     expect(buildFormatter({ windUnit }).formatWindSpeed(36)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [0, '0\u00a0mm'],
     [0.04, '<0.1\u00a0mm'],
     [1.24, '1.2\u00a0mm'],
@@ -57,28 +57,28 @@ describe('other measurements', () => {
     expect(metric.formatPrecipitation(mm)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [0.1, '<0.01\u00a0in'],
     [12.7, '0.5\u00a0in'],
   ])('formats %s mm in inches when the unit is Fahrenheit', (mm, expected) => {
     expect(imperial.formatPrecipitation(mm)).toBe(expected);
   });
 
-  it('uses the decimal separator of the language', () => {
+  test('uses the decimal separator of the language', () => {
     expect(german.formatPrecipitation(1.2)).toBe('1,2\u00a0mm');
   });
 
-  it('uses the percent pattern of the language', () => {
+  test('uses the percent pattern of the language', () => {
     expect(german.formatPercent(70)).toBe('70\u00a0%');
   });
 
-  it('formats an unknown probability as a dash', () => {
+  test('formats an unknown probability as a dash', () => {
     expect(metric.formatPercent(null)).toBe('–');
   });
 });
 
 describe('times', () => {
-  it.each([
+  test.each([
     ['00:05', '12:05\u00a0AM'],
     ['12:00', '12:00\u00a0PM'],
     ['15:30', '3:30\u00a0PM'],
@@ -86,7 +86,7 @@ describe('times', () => {
     expect(imperial.formatTime(getTestInstant(time), TEST_UTC_OFFSETS)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['ko', '00:00', '오전\u00a00시'],
     ['ko', '12:00', '낮\u00a012시'],
     ['ja', '00:00', '午前0時'],
@@ -100,18 +100,18 @@ describe('times', () => {
     expect(formatter.formatHour(getTestInstant(time), TEST_UTC_OFFSETS)).toBe(expected);
   });
 
-  it('pads the hour on the 24-hour clock', () => {
+  test('pads the hour on the 24-hour clock', () => {
     expect(metric.formatClockTime(7 * 60)).toBe('07:00');
   });
 
-  it.each([
+  test.each([
     ['15:00', '3\u00a0PM'],
     ['15:30', '3:30\u00a0PM'],
   ])('formats the hour %s as %s', (time, expected) => {
     expect(imperial.formatHour(getTestInstant(time), TEST_UTC_OFFSETS)).toBe(expected);
   });
 
-  it('formats an instant with the date and time of the place', () => {
+  test('formats an instant with the date and time of the place', () => {
     const toronto = [{ startsAt: 0, offsetSeconds: -4 * 3600 }];
     const instant = Date.parse('2026-06-26T02:00Z');
 
@@ -121,15 +121,15 @@ describe('times', () => {
 });
 
 describe('dates', () => {
-  it('uses the date pattern of the language', () => {
+  test('uses the date pattern of the language', () => {
     expect(german.formatDate('2026-03-01')).toBe('Sonntag, 1. März');
   });
 
-  it('abbreviates the month in a short date', () => {
+  test('abbreviates the month in a short date', () => {
     expect(metric.formatShortDate('2026-12-31')).toBe('31\u00a0Dec');
   });
 
-  it('throws for a date that is not YYYY-MM-DD', () => {
+  test('throws for a date that is not YYYY-MM-DD', () => {
     expect(() => metric.formatWeekday('tomorrow')).toThrow('date must be YYYY-MM-DD');
   });
 });

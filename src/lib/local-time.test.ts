@@ -12,11 +12,11 @@ const VIENNA_SPRING = [
 ];
 
 describe('getLocalDate', () => {
-  it('returns the previous date west of UTC', () => {
+  test('returns the previous date west of UTC', () => {
     expect(getLocalDate(Date.parse('2026-06-26T02:00Z'), TORONTO)).toBe('2026-06-25');
   });
 
-  it('returns each date once across the end of DST', () => {
+  test('returns each date once across the end of DST', () => {
     const midnights = ['23T22', '24T22', '25T22', '26T23'].map((time) =>
       Date.parse(`2025-10-${time}:00Z`),
     );
@@ -29,27 +29,27 @@ describe('getLocalDate', () => {
     ]);
   });
 
-  it('keeps the 25th hour in the day on which DST ends', () => {
+  test('keeps the 25th hour in the day on which DST ends', () => {
     expect(getLocalDate(Date.parse('2025-10-26T22:59Z'), VIENNA_AUTUMN)).toBe('2025-10-26');
   });
 });
 
 describe('getLocalMinutes', () => {
-  it('applies the offset in force after a DST change', () => {
+  test('applies the offset in force after a DST change', () => {
     expect(getLocalMinutes(1761537600_000, VIENNA_AUTUMN)).toBe(5 * 60);
   });
 
-  it('applies an offset of 5 hours 45 minutes', () => {
+  test('applies an offset of 5 hours 45 minutes', () => {
     expect(getLocalMinutes(Date.parse('2026-06-25T00:00Z'), KATHMANDU)).toBe(5 * 60 + 45);
   });
 
-  it('applies the first offset to an earlier instant', () => {
+  test('applies the first offset to an earlier instant', () => {
     expect(getLocalMinutes(Date.parse('2025-10-01T00:00Z'), VIENNA_AUTUMN)).toBe(2 * 60);
   });
 });
 
 describe('getInstantAt', () => {
-  it.each([
+  test.each([
     ['before a DST change', '2025-10-25', 21 * 60, VIENNA_AUTUMN, '2025-10-25T19:00Z'],
     ['after a DST change', '2025-10-26', 21 * 60, VIENNA_AUTUMN, '2025-10-26T20:00Z'],
     [
@@ -65,7 +65,7 @@ describe('getInstantAt', () => {
   });
 });
 
-it.each([
+test.each([
   ['2026-12-31', 1, '2027-01-01'],
   ['2028-03-01', -1, '2028-02-29'],
 ])('addDays(%s, %i) returns %s', (date, dayCount, expected) => {

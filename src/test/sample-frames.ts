@@ -4,7 +4,7 @@ import type { SceneFrame } from '@/services/scene/scene-format';
 import { buildForecast, getTestInstant } from '@/test/forecast-builder';
 import { buildFormatter } from '@/test/formatter-builder';
 
-type Sample = {
+interface Sample {
   time: string;
   weatherCode: number;
   temperature: number;
@@ -12,7 +12,7 @@ type Sample = {
   windSpeedKmh?: number;
   precipitationProbability?: number;
   snowDepthCm?: number;
-};
+}
 
 /** The sun rises at 06:00 and sets at 20:00. */
 // prettier-ignore

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { buildIconFiles } from './build-icon-files';
 
-it('matches the committed output of npm run generate:icons', () => {
+test('matches the committed output of npm run generate:icons', () => {
   const outdatedFiles = buildIconFiles().filter(
     ({ path, content }) => readFileSync(path, 'utf8') !== content,
   );

@@ -15,7 +15,10 @@ const SUPPORTED_ELEMENTS = new Set([
   'linearGradient', 'radialGradient', 'stop', 'clipPath',
 ]);
 
-export type GeneratedModule = { path: string; content: string };
+export interface GeneratedModule {
+  path: string;
+  content: string;
+}
 
 function validateSvg(svg: string, path: string): void {
   for (const [, element = ''] of svg.matchAll(/<([a-zA-Z]+)/g)) {

@@ -8,7 +8,12 @@ import type { Layer, Palette } from '@/services/scene/scene-format';
 import { getSceneImage } from '@/services/scene/scene-images';
 
 /** Whole points, so that neighbouring tiles meet exactly. */
-type TileGrid = { tileWidth: number; tileHeight: number; columnCount: number; rowCount: number };
+interface TileGrid {
+  tileWidth: number;
+  tileHeight: number;
+  columnCount: number;
+  rowCount: number;
+}
 
 function Tiles({ children, ...grid }: TileGrid & { children: ReactElement }): ReactElement[] {
   const { tileWidth, tileHeight, columnCount, rowCount } = grid;

@@ -36,12 +36,12 @@ function queryLayer(id: string) {
   return screen.queryByTestId(`scene-layer-${id}`, { includeHiddenElements: true });
 }
 
-it('shows the caption', async () => {
+test('shows the caption', async () => {
   await renderScene(STORY_FRAME);
   expect(screen.getByTestId('scene-caption')).toHaveTextContent(/13°.*Take an umbrella/);
 });
 
-it('replaces a frame without images at once', async () => {
+test('replaces a frame without images at once', async () => {
   await renderScene(STORY_FRAME);
   const frame = buildSampleFrame(DEFAULT_SCENE, 'noon', { type: 'full', captionPosition: 'top' });
   await screen.rerender(<SceneView frame={frame} isAnimated={false} />);
@@ -54,11 +54,11 @@ describe('when the next frame has an image', () => {
     await screen.rerender(<SceneView frame={IMAGE_FRAME} isAnimated={false} />);
   });
 
-  it('keeps the previous frame while the image loads', () => {
+  test('keeps the previous frame while the image loads', () => {
     expect(queryLayer('rain-0')).not.toBeNull();
   });
 
-  it('removes the previous frame once the image is displayed', async () => {
+  test('removes the previous frame once the image is displayed', async () => {
     await fireEvent(screen.getByTestId('scene-image', { includeHiddenElements: true }), 'display');
     expect(queryLayer('rain-0')).toBeNull();
   });

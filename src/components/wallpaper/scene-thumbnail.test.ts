@@ -4,6 +4,6 @@ import { getSceneThumbnail } from './scene-thumbnail';
 
 jest.mock('@/services/scene/scene-images', () => ({}));
 
-it.each(listScenes('story'))('has a thumbnail for $id', (scene) => {
+test.each(listScenes('story'))('has a thumbnail for $id', (scene) => {
   expect(getSceneThumbnail(scene)).toBeDefined();
 });

@@ -18,7 +18,7 @@ const now = getTestInstant('09:10');
 const forecast = buildForecast({ now });
 const timeline = buildPreviewTimeline({ place: buildPlace(), forecast, now });
 
-it.each([
+test.each([
   ['increment', '12:00', '13:00'],
   ['decrement', '12:00', '11:00'],
   ['decrement', '09:30', '09:10'],

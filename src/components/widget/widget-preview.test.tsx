@@ -14,13 +14,13 @@ function buildEntry(forecast: Forecast | null, now = getTestInstant('09:00')) {
 }
 
 describe.each(['small', 'medium'] as const)('the %s widget', (size) => {
-  it('shows the verdict', async () => {
+  test('shows the verdict', async () => {
     await render(<WidgetPreview entry={buildEntry(buildForecast())} size={size} />);
 
     expect(screen.getByText('No umbrella needed')).toBeOnTheScreen();
   });
 
-  it('shows a badge on a stale forecast', async () => {
+  test('shows a badge on a stale forecast', async () => {
     const entry = buildEntry(buildForecast(), getTestInstant('10:00') + DAY_MS);
 
     await render(<WidgetPreview entry={entry} size={size} />);
@@ -28,7 +28,7 @@ describe.each(['small', 'medium'] as const)('the %s widget', (size) => {
     expect(screen.getByText('Outdated')).toBeOnTheScreen();
   });
 
-  it('is one image to a screen reader', async () => {
+  test('is one image to a screen reader', async () => {
     await render(<WidgetPreview entry={buildEntry(null)} size={size} />);
 
     expect(screen.getByRole('img')).toHaveAccessibleName(

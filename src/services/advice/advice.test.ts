@@ -87,7 +87,7 @@ function describeAll(
   };
 }
 
-it('never lowers the verdict when a probability is raised', () => {
+test('never lowers the verdict when a probability is raised', () => {
   const property = fc.property(
     scenario,
     fc.nat(47),
@@ -111,7 +111,7 @@ it('never lowers the verdict when a probability is raised', () => {
   fc.assert(property, PARAMETERS);
 });
 
-it('never prints NaN, null, a key or a placeholder for any mix of missing values', () => {
+test('never prints NaN, null, a key or a placeholder for any mix of missing values', () => {
   const property = fc.property(scenario, fc.constantFrom(...LANGUAGES), (input, language) => {
     const text = JSON.stringify(
       describeAll(input, buildFormatter({ language })),
@@ -129,7 +129,7 @@ describe("the device's time zone", () => {
   afterEach(() => jest.restoreAllMocks());
 
   // Jest cannot change the zone of a running process, so every way of reading it fails instead.
-  it('is never read', () => {
+  test('is never read', () => {
     const throwError = () => {
       throw new Error("The device's time zone was read");
     };
@@ -175,7 +175,7 @@ describe('the card never contradicts itself', () => {
     ['names nothing as falling now under a headline for tomorrow', ({ headline }) => headline.endsWith('tomorrow'), /(Raining|Snowing|rain|drizzle|storm) now/],
   ];
 
-  it.each(RULES)('%s', (_name, applies, forbidden) => {
+  test.each(RULES)('%s', (_name, applies, forbidden) => {
     const texts = cards
       .filter(applies)
       .map(({ headline, reason, spoiler, nowcast }) =>

@@ -3,7 +3,7 @@ import { buildFormatter } from '@/test/formatter-builder';
 
 import { describeAirQuality, getAirQuality } from './air-quality';
 
-it.each([
+test.each([
   [50, 'good'],
   [51, 'moderate'],
   [100, 'moderate'],
@@ -18,15 +18,15 @@ it.each([
   expect(getAirQuality(buildForecast({ aqi }), getTestInstant('09:00'))?.band).toBe(expected);
 });
 
-it('returns null without an index', () => {
+test('returns null without an index', () => {
   expect(getAirQuality(buildForecast({ aqi: null }), getTestInstant('09:00'))).toBeNull();
 });
 
-it('returns null for a stale forecast', () => {
+test('returns null for a stale forecast', () => {
   expect(getAirQuality(buildForecast(), getTestInstant('09:00', 2))).toBeNull();
 });
 
-it('names the band and what to do', () => {
+test('names the band and what to do', () => {
   expect(describeAirQuality({ index: 342, band: 'hazardous' }, buildFormatter())).toEqual({
     label: 'Hazardous',
     guidance: 'Stay indoors with the windows shut if you can.',

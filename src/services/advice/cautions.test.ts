@@ -19,11 +19,11 @@ const CASES: [name: string, hours: ForecastOptions['hours'], cautions: string[]]
   ['rain that turns to snow', { 15: buildHour(70, 61), 16: buildHour(70, 71) }, ['rainAndSnow']],
 ];
 
-it.each(CASES)('returns the cautions for %s', (_name, hours, expected) => {
+test.each(CASES)('returns the cautions for %s', (_name, hours, expected) => {
   expect(buildAdvice('09:00', { hours }).cautions).toEqual(expected);
 });
 
-it.each([95, 66])('does not raise the verdict for code %i in a gale', (weatherCode) => {
+test.each([95, 66])('does not raise the verdict for code %i in a gale', (weatherCode) => {
   const hours = { 15: { ...buildHour(40, weatherCode), windSpeedKmh: 70 } };
 
   expect(buildAdvice('09:00', { hours }).umbrella.verdict).toBe('maybe');

@@ -1,6 +1,6 @@
 import { buildAdvice, buildHour } from '@/test/advice-builder';
 
-it.each([
+test.each([
   ['11:59', false, false],
   ['12:00', true, false],
   ['18:00', true, true],
@@ -12,7 +12,7 @@ it.each([
   });
 });
 
-it('shows tomorrow from 21:00', () => {
+test('shows tomorrow from 21:00', () => {
   expect(buildAdvice('21:00', { hours: { 39: buildHour(70) } }).tiles).toMatchObject({
     date: '2026-06-26',
     isTomorrow: true,
@@ -20,7 +20,7 @@ it('shows tomorrow from 21:00', () => {
   });
 });
 
-it('counts row 11:00, which the provider stamps 12:00, as AM', () => {
+test('counts row 11:00, which the provider stamps 12:00, as AM', () => {
   expect(buildAdvice('09:10', { hours: { 11: buildHour(80, 61) } }).tiles).toMatchObject({
     am: { precipitationProbability: 80 },
     pm: { precipitationProbability: 0 },

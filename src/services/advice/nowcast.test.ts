@@ -20,15 +20,15 @@ const CASES: [name: string, options: ForecastOptions, sentence: string][] = [
   ['a missing step', { nowcastMm: [0, null] }, 'No 15-minute forecast right now'],
 ];
 
-it.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
+test.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
   expect(describeNowcast(buildAdvice('09:10', options).nowcast, buildFormatter())).toBe(expected);
 });
 
-it('starts the bars at the step that contains now', () => {
+test('starts the bars at the step that contains now', () => {
   expect(buildAdvice('09:20').nowcast.bars[0]?.time).toBe(getTestInstant('09:15'));
 });
 
-it('grades eight bars by their amount', () => {
+test('grades eight bars by their amount', () => {
   const { bars } = buildAdvice('09:10', { nowcastMm: [0, 0.1, 0.2, 0.7, 2, null, 0, 0] }).nowcast;
 
   expect(bars.map((bar) => bar.level)).toEqual([

@@ -19,7 +19,7 @@ function getOutfitAt(time: string, options: ForecastOptions) {
   return getOutfitAdvice(buildForecast({ now, ...options }), now);
 }
 
-it.each([
+test.each([
   [-0.6, 'heavyCoat'],
   [-0.5, 'coat'],
   [9.4, 'coat'],
@@ -34,26 +34,26 @@ it.each([
   expect(getOutfitAt('09:00', buildTemperatures(mean, mean, mean))?.outfit).toBe(expected);
 });
 
-it('rounds a mean of 9.5 upward despite floating-point error', () => {
+test('rounds a mean of 9.5 upward despite floating-point error', () => {
   expect(getOutfitAt('09:00', buildTemperatures(8.1, 8.2, 12.2))?.outfit).toBe('jacket');
 });
 
-it.each([
+test.each([
   [6.4, 16.3, false],
   [6.4, 16.4, true],
 ])('from %s to %s °C, shouldLayerUp is %s', (min, max, expected) => {
   expect(getOutfitAt('09:00', buildTemperatures(10, min, max))?.shouldLayerUp).toBe(expected);
 });
 
-it('leaves a missing temperature out of the mean', () => {
+test('leaves a missing temperature out of the mean', () => {
   expect(getOutfitAt('09:00', buildTemperatures(null, 20, 24))?.outfit).toBe('tshirt');
 });
 
-it('returns null without any temperature', () => {
+test('returns null without any temperature', () => {
   expect(getOutfitAt('09:00', buildTemperatures(null, null, null))).toBeNull();
 });
 
-it("uses tomorrow's range and row 08:00 from 21:00", () => {
+test("uses tomorrow's range and row 08:00 from 21:00", () => {
   const outfit = getOutfitAt('21:00', {
     hourly: { apparentTemperature: 30 },
     hours: { 32: { apparentTemperature: 3 } },
@@ -63,7 +63,7 @@ it("uses tomorrow's range and row 08:00 from 21:00", () => {
   expect(outfit).toMatchObject({ outfit: 'coat', isTomorrow: true });
 });
 
-it.each([
+test.each([
   ['09:00', 3, 1, 8, 'Wear a coat'],
   ['21:30', 3, 1, 8, 'Wear a coat tomorrow'],
   ['09:00', 7, 6, 21, 'Wear a jacket. Layer up: 6° to 21°'],

@@ -1,7 +1,7 @@
 import { buildAdvice, buildHour } from '@/test/advice-builder';
 import { getTestInstant } from '@/test/forecast-builder';
 
-it('returns a bar for each hour from the current one to 21:00', () => {
+test('returns a bar for each hour from the current one to 21:00', () => {
   const { rainChanceBars } = buildAdvice('18:20', {
     hours: { 19: buildHour(40), 20: buildHour(70) },
   });
@@ -13,7 +13,7 @@ it('returns a bar for each hour from the current one to 21:00', () => {
   ]);
 });
 
-it('fills the hours after the end of the forecast with unknown bars', () => {
+test('fills the hours after the end of the forecast with unknown bars', () => {
   expect(buildAdvice('23:30', { dayCount: 1 }).rainChanceBars.at(-1)).toEqual({
     time: getTestInstant('20:00', 1),
     probability: null,

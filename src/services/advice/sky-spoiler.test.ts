@@ -31,12 +31,12 @@ const CASES: [name: string, options: ForecastOptions, spoiler: string | null][] 
   ['a missing code between two wet hours', { hourly: RAIN, hours: { 11: { weatherCode: null } } }, null],
 ];
 
-it.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
+test.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
   const { spoiler } = buildAdvice('09:10', options);
 
   expect(spoiler && describeSpoiler(spoiler, buildFormatter())).toBe(expected);
 });
 
-it('reports a pause in the rain as the kind clearing', () => {
+test('reports a pause in the rain as the kind clearing', () => {
   expect(buildAdvice('09:10', { hours: { 9: RAIN, 17: RAIN } }).spoiler?.kind).toBe('clearing');
 });

@@ -25,23 +25,23 @@ function getWeekOfTipIds(options: ForecastOptions) {
   });
 }
 
-it.each(WEATHER_BY_CATEGORY)('selects the category %s', (expected, options) => {
+test.each(WEATHER_BY_CATEGORY)('selects the category %s', (expected, options) => {
   expect(getTip(buildForecast(options), getTestInstant('09:00'))?.category).toBe(expected);
 });
 
-it.each(WEATHER_BY_CATEGORY)("never repeats yesterday's %s tip", (_category, options) => {
+test.each(WEATHER_BY_CATEGORY)("never repeats yesterday's %s tip", (_category, options) => {
   const ids = getWeekOfTipIds(options);
 
   expect(ids.filter((id, index) => id === ids[index - 1])).toEqual([]);
 });
 
-it('shows every tip within a week of its weather', () => {
+test('shows every tip within a week of its weather', () => {
   const ids = WEATHER_BY_CATEGORY.flatMap(([, options]) => getWeekOfTipIds(options));
 
   expect(new Set(ids)).toEqual(new Set(Object.keys(en.tips)));
 });
 
-it('keeps the tip after the morning rain has passed', () => {
+test('keeps the tip after the morning rain has passed', () => {
   const forecast = buildForecast({ hours: { 8: buildHour(80, 61) } });
 
   expect(getTip(forecast, getTestInstant('23:59'))).toEqual(
@@ -49,12 +49,12 @@ it('keeps the tip after the morning rain has passed', () => {
   );
 });
 
-it('ignores a storm that is over before 06:00', () => {
+test('ignores a storm that is over before 06:00', () => {
   const forecast = buildForecast({ hours: { 2: buildHour(80, 95) } });
 
   expect(getTip(forecast, getTestInstant('09:00'))?.category).toBe('mild');
 });
 
-it('returns null after the end of the forecast', () => {
+test('returns null after the end of the forecast', () => {
   expect(getTip(buildForecast(), getTestInstant('09:00', 7))).toBeNull();
 });

@@ -23,26 +23,26 @@ const DECISIONS: [name: string, time: string, options: ForecastOptions, text: st
   ['a row without a probability', '09:00', { hours: { 12: buildHour(null, 61) } }, 'at about 12:00 without saying how likely', '12:00'],
 ];
 
-it.each(DECISIONS)('explains a call decided by %s', (_name, time, options, expected) => {
+test.each(DECISIONS)('explains a call decided by %s', (_name, time, options, expected) => {
   expect(describeAt(time, options).decision).toContain(expected);
 });
 
-it.each(DECISIONS)('marks the hour of %s', (_name, time, options, _text, expected) => {
+test.each(DECISIONS)('marks the hour of %s', (_name, time, options, _text, expected) => {
   expect(getDecidingLabels(time, options)).toEqual([expected]);
 });
 
-it('marks no hour on a day at 0%', () => {
+test('marks no hour on a day at 0%', () => {
   expect(getDecidingLabels('09:00')).toEqual([]);
 });
 
-it('lists the chance and amount of each hour', () => {
+test('lists the chance and amount of each hour', () => {
   expect(describeAt('19:30', { hours: { 20: buildHour(70, 61, 1.2) } }).hours).toMatchObject([
     { label: '19:00', chance: '0%', amount: '0\u00a0mm', condition: 'Clear' },
     { label: '20:00', chance: '70%', amount: '1.2\u00a0mm', condition: 'Light rain' },
   ]);
 });
 
-it('lists the dry gaps around two spells', () => {
+test('lists the dry gaps around two spells', () => {
   const hours = { 11: buildHour(70), '15-17': buildHour(70) };
 
   expect(describeAt('09:00', { hours }).dryGaps).toEqual([
@@ -52,20 +52,20 @@ it('lists the dry gaps around two spells', () => {
   ]);
 });
 
-it('does not count an unknown hour as a dry gap', () => {
+test('does not count an unknown hour as a dry gap', () => {
   const hours = { 19: buildHour(null, null, null), 20: buildHour(70) };
 
   expect(describeAt('18:00', { hours }).dryGaps).toEqual(['Dry from now until 19:00']);
 });
 
-it('states the thresholds in the rule', () => {
+test('states the thresholds in the rule', () => {
   expect(describeAt('09:00').rules[1]).toEqual({
     verdict: 'maybe',
     text: 'Pack a folding umbrella when the highest chance is 30% to 49%.',
   });
 });
 
-it('explains the snow note when it applies', () => {
+test('explains the snow note when it applies', () => {
   expect(describeAt('09:00', { hours: { 15: buildHour(70, 73) } }).rules.at(-1)?.verdict).toBe(
     'snow',
   );

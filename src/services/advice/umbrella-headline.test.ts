@@ -32,10 +32,10 @@ const CASES: Case[] = [
   ['no data', '09:00', { hourly: buildHour(null, null, null) }, 'No umbrella advice right now', 'unknown'],
 ];
 
-it.each(CASES)('headlines %s', (_name, time, options, expected) => {
+test.each(CASES)('headlines %s', (_name, time, options, expected) => {
   expect(describeHeadline(buildAdvice(time, options).umbrella, buildFormatter())).toBe(expected);
 });
 
-it.each(CASES)('selects the icon for %s', (_name, time, options, _headline, expected) => {
+test.each(CASES)('selects the icon for %s', (_name, time, options, _headline, expected) => {
   expect(getVerdictIconId(buildAdvice(time, options).umbrella)).toBe(expected);
 });

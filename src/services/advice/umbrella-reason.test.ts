@@ -66,12 +66,12 @@ describe.each([
   ['while it is falling', FALLING_NOW],
   ['with a none verdict', NO_UMBRELLA],
 ])('%s', (_group, cases) => {
-  it.each(cases)('names %s', (_name, time, options, expected) => {
+  test.each(cases)('names %s', (_name, time, options, expected) => {
     expect(describeReason(buildAdvice(time, options).umbrella, buildFormatter())).toBe(expected);
   });
 });
 
-it('prompts a refresh when the cache ends before now', () => {
+test('prompts a refresh when the cache ends before now', () => {
   const advice = getUmbrellaAdvice(buildForecast({ dayCount: 1 }), getTestInstant('09:00', 1));
 
   expect(describeReason(advice, buildFormatter())).toBe(
@@ -79,7 +79,7 @@ it('prompts a refresh when the cache ends before now', () => {
   );
 });
 
-it('puts the day before the times in German', () => {
+test('puts the day before the times in German', () => {
   const { umbrella } = buildAdvice('21:30', { hours: { 39: RAIN } });
 
   expect(describeReason(umbrella, buildFormatter({ language: 'de' }))).toBe(

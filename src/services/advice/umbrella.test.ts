@@ -6,7 +6,7 @@ import { getUmbrellaAdvice } from './umbrella';
 const UNKNOWN_HOUR = buildHour(null, null, null);
 
 describe('thresholds', () => {
-  it.each([
+  test.each([
     [29, 'none'],
     [30, 'maybe'],
     [49, 'maybe'],
@@ -17,18 +17,18 @@ describe('thresholds', () => {
     );
   });
 
-  it.each([
+  test.each([
     [0.19, 'none'],
     [0.2, 'take'],
   ])('with one nowcast step of %s mm returns %s', (mm, expected) => {
     expect(buildAdvice('09:00', { nowcastMm: [0, 0, mm] }).umbrella.verdict).toBe(expected);
   });
 
-  it('follows the probability when the weather code is dry', () => {
+  test('follows the probability when the weather code is dry', () => {
     expect(buildAdvice('09:00', { hours: { 15: buildHour(71, 3) } }).umbrella.verdict).toBe('take');
   });
 
-  it('follows the probability when the weather code is wet', () => {
+  test('follows the probability when the weather code is wet', () => {
     expect(buildAdvice('09:00', { hours: { 15: buildHour(20, 51) } }).umbrella.verdict).toBe(
       'none',
     );
@@ -36,7 +36,7 @@ describe('thresholds', () => {
 });
 
 describe('window', () => {
-  it.each([
+  test.each([
     ['14:20', 13, 'none'],
     ['14:20', 14, 'take'],
     ['09:00', 20, 'take'],
@@ -55,7 +55,7 @@ describe('window', () => {
     expect(advice.umbrella.verdict).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['09:00', 'none'],
     ['09:05', 'take'],
   ])('at %s with a wet nowcast step at 11:00 returns %s', (time, expected) => {
@@ -64,13 +64,13 @@ describe('window', () => {
     );
   });
 
-  it('ignores a nowcast step that has passed', () => {
+  test('ignores a nowcast step that has passed', () => {
     const forecast = buildForecast({ now: getTestInstant('09:00'), nowcastMm: [1] });
 
     expect(getUmbrellaAdvice(forecast, getTestInstant('09:15')).verdict).toBe('none');
   });
 
-  it('ends at 21:00 on the local clock when DST ends overnight', () => {
+  test('ends at 21:00 on the local clock when DST ends overnight', () => {
     const now = Date.parse('2025-10-25T19:30Z');
     const utcOffsets = [
       { startsAt: 0, offsetSeconds: 7200 },
@@ -84,7 +84,7 @@ describe('window', () => {
 });
 
 describe('missing data', () => {
-  it.each([
+  test.each([
     [3, 0.19, 'none'],
     [3, 0.2, 'take'],
     [61, null, 'take'],
@@ -94,19 +94,19 @@ describe('missing data', () => {
     ).toBe(expected);
   });
 
-  it('returns no verdict when the window has no usable row', () => {
+  test('returns no verdict when the window has no usable row', () => {
     expect(
       buildAdvice('09:00', { hourly: UNKNOWN_HOUR, nowcastMm: [0, 0] }).umbrella.verdict,
     ).toBeNull();
   });
 
-  it('returns take from a wet nowcast alone', () => {
+  test('returns take from a wet nowcast alone', () => {
     expect(buildAdvice('09:00', { hourly: UNKNOWN_HOUR, nowcastMm: [1] }).umbrella.verdict).toBe(
       'take',
     );
   });
 
-  it('returns no verdict when the cache ends before now', () => {
+  test('returns no verdict when the cache ends before now', () => {
     expect(
       getUmbrellaAdvice(buildForecast({ dayCount: 1 }), getTestInstant('09:00', 1)).verdict,
     ).toBeNull();

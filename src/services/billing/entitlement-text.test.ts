@@ -6,7 +6,7 @@ import { describeTimeLeft, describeUpgradePrompt } from './entitlement-text';
 const t = getTranslator('en');
 const LOCKED = { isUnlocked: false, isPreviewUsed: true, isPending: false } as const;
 
-it.each([
+test.each([
   [72 * HOUR_MS - MINUTE_MS, '3 days left'],
   [48 * HOUR_MS, '2 days left'],
   [47.5 * HOUR_MS, '47 hours left'],
@@ -17,17 +17,17 @@ it.each([
   expect(describeTimeLeft(durationMs, t)).toBe(expected);
 });
 
-it('has no prompt for a free user with another wallpaper', () => {
+test('has no prompt for a free user with another wallpaper', () => {
   expect(describeUpgradePrompt({ ...LOCKED, status: 'free' }, false, t)).toBeNull();
 });
 
-it('explains the still wallpaper to a free user who set it in the system picker', () => {
+test('explains the still wallpaper to a free user who set it in the system picker', () => {
   expect(describeUpgradePrompt({ ...LOCKED, status: 'free' }, true, t)?.body).toBe(
     'Your wallpaper is a still picture without Plus.',
   );
 });
 
-it('asks an unverified subscriber to go online', () => {
+test('asks an unverified subscriber to go online', () => {
   const entitlement = { ...LOCKED, status: 'expired', reason: 'unverified' } as const;
   expect(describeUpgradePrompt(entitlement, true, t)?.body).toBe(
     'Go online so the store can confirm it.',

@@ -29,13 +29,13 @@ const readEntitlement = async (now = NOW) => getEntitlement(await entitlementRep
 beforeEach(() => AsyncStorage.clear());
 
 describe('verifyEntitlement', () => {
-  it('keeps the last status when the store is unreachable', async () => {
+  test('keeps the last status when the store is unreachable', async () => {
     await verifyEntitlement(buildServices({ verify: stubQuery({ isSubscribed: true }) }));
     await verifyEntitlement(buildServices({}, NOW + DAY_MS));
     expect(await readEntitlement(NOW + DAY_MS)).toMatchObject({ lapsesAt: NOW + 3 * DAY_MS });
   });
 
-  it('writes nothing when the status and the minute are unchanged', async () => {
+  test('writes nothing when the status and the minute are unchanged', async () => {
     const verify = stubQuery({ isSubscribed: true });
     await verifyEntitlement(buildServices({ verify }));
     const record = await entitlementRepo.read();
@@ -43,13 +43,13 @@ describe('verifyEntitlement', () => {
     expect(await entitlementRepo.read()).toBe(record);
   });
 
-  it('notes the clock offline, so that setting it back revives no preview', async () => {
+  test('notes the clock offline, so that setting it back revives no preview', async () => {
     await startPreview(buildServices({ startPreview: stubPurchase({ previewStartedAt: NOW }) }));
     await verifyEntitlement(buildServices({}, NOW + 73 * HOUR_MS));
     expect((await readEntitlement(NOW + HOUR_MS)).status).toBe('expired');
   });
 
-  it.each([
+  test.each([
     [1000, 'plus'],
     [MINUTE_MS, 'expired'],
   ])('with no subscription reported %i ms after a purchase gives %s', async (delayMs, expected) => {
@@ -58,7 +58,7 @@ describe('verifyEntitlement', () => {
     expect((await readEntitlement(NOW + delayMs)).status).toBe(expected);
   });
 
-  it('writes nothing if deleteAllData runs while it waits for the store', async () => {
+  test('writes nothing if deleteAllData runs while it waits for the store', async () => {
     const verify = async () => {
       await deleteAllData(buildDevice().services);
       return buildStoreStatus();
@@ -67,7 +67,7 @@ describe('verifyEntitlement', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
-  it('brings the preview-used flag back after deleteAllData', async () => {
+  test('brings the preview-used flag back after deleteAllData', async () => {
     const services = buildServices({ verify: stubQuery({ previewStartedAt: NOW - 5 * DAY_MS }) });
     await verifyEntitlement(services);
     await deleteAllData(buildDevice().services);
@@ -76,7 +76,7 @@ describe('verifyEntitlement', () => {
   });
 });
 
-it.each<[string, Partial<Billing>]>([
+test.each<[string, Partial<Billing>]>([
   ['unlocked', { subscribe: stubPurchase({ isSubscribed: true }) }],
   ['pending', { subscribe: async () => ({ outcome: 'pending' }) }],
   ['cancelled', { subscribe: async () => ({ outcome: 'cancelled' }) }],
@@ -86,7 +86,7 @@ it.each<[string, Partial<Billing>]>([
   expect((await readEntitlement()).isUnlocked).toBe(expected === 'unlocked');
 });
 
-it.each<[string, Partial<Billing>]>([
+test.each<[string, Partial<Billing>]>([
   ['unlocked', { startPreview: stubPurchase({ previewStartedAt: NOW }) }],
   ['previewUsed', { startPreview: stubPurchase({ previewStartedAt: NOW - 4 * DAY_MS }) }],
   ['purchaseFailed', {}],
@@ -94,7 +94,7 @@ it.each<[string, Partial<Billing>]>([
   expect(await startPreview(buildServices(methods))).toBe(expected);
 });
 
-it.each<[string, Partial<Billing>]>([
+test.each<[string, Partial<Billing>]>([
   ['unlocked', { restore: stubQuery({ isSubscribed: true }) }],
   ['pending', { restore: stubQuery({ isPending: true }) }],
   ['nothingToRestore', { restore: stubQuery({ previewStartedAt: NOW - 4 * DAY_MS }) }],
@@ -103,7 +103,7 @@ it.each<[string, Partial<Billing>]>([
   expect(await restorePurchases(buildServices(methods))).toBe(expected);
 });
 
-it('keeps an unverified subscription when the preview starts without the store', async () => {
+test('keeps an unverified subscription when the preview starts without the store', async () => {
   const previewStartedAt = NOW + 4 * DAY_MS;
   await verifyEntitlement(buildServices({ verify: stubQuery({ isSubscribed: true }) }));
   await startPreview(
@@ -112,7 +112,7 @@ it('keeps an unverified subscription when the preview starts without the store',
   expect(await readEntitlement(NOW + 8 * DAY_MS)).toMatchObject({ reason: 'unverified' });
 });
 
-it('keeps the valid fields of a damaged record', async () => {
+test('keeps the valid fields of a damaged record', async () => {
   const data = { isSubscribed: 'yes', previewStartedAt: NOW };
   await AsyncStorage.setItem('skysill/entitlement', JSON.stringify({ version: 1, data }));
   expect((await readEntitlement()).status).toBe('preview');

@@ -16,7 +16,7 @@ function verifyAt(
   return applyStoreStatus(record, buildStoreStatus(status), now);
 }
 
-it('is free before any purchase', () => {
+test('is free before any purchase', () => {
   expect(getEntitlement(entitlementRepo.defaultValue, START)).toMatchObject({
     status: 'free',
     isUnlocked: false,
@@ -27,7 +27,7 @@ it('is free before any purchase', () => {
 describe('preview', () => {
   const record = verifyAt(START, { previewStartedAt: START });
 
-  it.each([
+  test.each([
     [0, 'preview'],
     [72 * HOUR_MS - 1, 'preview'],
     [72 * HOUR_MS, 'expired'],
@@ -35,12 +35,12 @@ describe('preview', () => {
     expect(getEntitlement(record, START + elapsedMs).status).toBe(expected);
   });
 
-  it('lapses 72 hours after its start, however late it is verified', () => {
+  test('lapses 72 hours after its start, however late it is verified', () => {
     const verified = verifyAt(addHours(70), { previewStartedAt: START }, record);
     expect(getEntitlement(verified, addHours(70))).toMatchObject({ lapsesAt: addHours(72) });
   });
 
-  it('stays used when the store omits it', () => {
+  test('stays used when the store omits it', () => {
     const verified = verifyAt(addHours(80), {}, record);
     expect(getEntitlement(verified, addHours(80))).toMatchObject({
       isPreviewUsed: true,
@@ -48,18 +48,18 @@ describe('preview', () => {
     });
   });
 
-  it('keeps only its remaining hours when the clock is set back', () => {
+  test('keeps only its remaining hours when the clock is set back', () => {
     const rolledBack = applyClock(applyClock(record, addHours(70)), addHours(-1000));
     expect(getEntitlement(rolledBack, addHours(-1000))).toMatchObject({ lapsesAt: addHours(-998) });
   });
 
-  it('stays expired when the clock is set back and the store repeats its start', () => {
+  test('stays expired when the clock is set back and the store repeats its start', () => {
     const expired = applyClock(record, addHours(73));
     const verified = verifyAt(addHours(1), { previewStartedAt: START }, expired);
     expect(getEntitlement(verified, addHours(1)).status).toBe('expired');
   });
 
-  it('lasts 72 hours when the store dates it after the device clock', () => {
+  test('lasts 72 hours when the store dates it after the device clock', () => {
     const verified = verifyAt(START, { previewStartedAt: addHours(500) });
     expect(getEntitlement(verified, addHours(72)).status).toBe('expired');
   });
@@ -68,41 +68,41 @@ describe('preview', () => {
 describe('subscription', () => {
   const record = verifyAt(START, { isSubscribed: true });
 
-  it('stays plus until three days after the last verification', () => {
+  test('stays plus until three days after the last verification', () => {
     expect(getEntitlement(record, START + 3 * DAY_MS - 1).status).toBe('plus');
   });
 
-  it('expires as unverified three days after the last verification', () => {
+  test('expires as unverified three days after the last verification', () => {
     expect(getEntitlement(record, START + 3 * DAY_MS)).toMatchObject({ reason: 'unverified' });
   });
 
-  it('moves lapsesAt with each verification', () => {
+  test('moves lapsesAt with each verification', () => {
     const verified = verifyAt(addHours(10), { isSubscribed: true }, record);
     expect(getEntitlement(verified, addHours(10))).toMatchObject({ lapsesAt: addHours(82) });
   });
 
-  it('gains no grace when the clock is set back', () => {
+  test('gains no grace when the clock is set back', () => {
     const rolledBack = applyClock(applyClock(record, addHours(71)), START);
     expect(getEntitlement(rolledBack, addHours(1)).status).toBe('expired');
   });
 
-  it('ends at plusExpiresAt, with no grace', () => {
+  test('ends at plusExpiresAt, with no grace', () => {
     const cancelled = verifyAt(START, { isSubscribed: true, plusExpiresAt: addHours(5) });
     expect(getEntitlement(cancelled, START)).toMatchObject({ lapsesAt: addHours(5) });
     expect(getEntitlement(cancelled, addHours(5))).toMatchObject({ reason: 'subscriptionEnded' });
   });
 
-  it('ends at once on a refund', () => {
+  test('ends at once on a refund', () => {
     const refunded = verifyAt(addHours(1), {}, record);
     expect(getEntitlement(refunded, addHours(1))).toMatchObject({ reason: 'subscriptionEnded' });
   });
 
-  it('falls back to a running preview on a refund', () => {
+  test('falls back to a running preview on a refund', () => {
     const refunded = verifyAt(addHours(1), { previewStartedAt: START }, record);
     expect(getEntitlement(refunded, addHours(1)).status).toBe('preview');
   });
 
-  it('unlocks nothing while the payment is pending', () => {
+  test('unlocks nothing while the payment is pending', () => {
     expect(getEntitlement(verifyAt(START, { isPending: true }), START)).toMatchObject({
       isUnlocked: false,
       isPending: true,

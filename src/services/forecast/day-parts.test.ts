@@ -2,7 +2,7 @@ import { buildForecast, TEST_DATE } from '@/test/forecast-builder';
 
 import { getDayParts } from './day-parts';
 
-it.each([
+test.each([
   [5, 0, 0],
   [6, 80, 0],
   [11, 80, 0],
@@ -18,19 +18,19 @@ it.each([
   });
 });
 
-it('shows the icon of the most severe code', () => {
+test('shows the icon of the most severe code', () => {
   const forecast = buildForecast({ hours: { 13: { weatherCode: 65 }, 15: { weatherCode: 95 } } });
 
   expect(getDayParts(forecast, TEST_DATE).pm.iconId).toBe('thunder');
 });
 
-it('shows a night icon in polar night', () => {
+test('shows a night icon in polar night', () => {
   expect(getDayParts(buildForecast({ hourly: { isDay: false } }), TEST_DATE).am.iconId).toBe(
     'clear-night',
   );
 });
 
-it('returns unknown values for a date outside the forecast', () => {
+test('returns unknown values for a date outside the forecast', () => {
   expect(getDayParts(buildForecast(), '2026-08-01').am).toMatchObject({
     precipitationProbability: null,
     iconId: 'unknown',

@@ -9,7 +9,7 @@ describe('getConditionsAt', () => {
     hourly: { temperature: 7 },
   });
 
-  it.each([
+  test.each([
     ['10:14', 5],
     ['10:15', 7],
     ['09:14', 7],
@@ -17,7 +17,7 @@ describe('getConditionsAt', () => {
     expect(getConditionsAt(forecast, getTestInstant(time))?.temperature).toBe(expected);
   });
 
-  it('fills a missing current value from the hourly row', () => {
+  test('fills a missing current value from the hourly row', () => {
     const incomplete = buildForecast({
       current: { temperature: null },
       hourly: { temperature: 7 },
@@ -26,11 +26,11 @@ describe('getConditionsAt', () => {
     expect(getConditionsAt(incomplete, getTestInstant('09:00'))?.temperature).toBe(7);
   });
 
-  it('returns null after the last row', () => {
+  test('returns null after the last row', () => {
     expect(getConditionsAt(forecast, getTestInstant('00:00', 7))).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['Kolkata', 5.5, '2026-06-25T08:30Z'],
     ['Kathmandu', 5.75, '2026-06-25T08:15Z'],
   ])('finds the row by interval in %s', (_name, offsetHours, expected) => {
@@ -45,7 +45,7 @@ describe('getConditionsAt', () => {
   });
 });
 
-it('getHourlyRows returns the rows that overlap a half-open interval', () => {
+test('getHourlyRows returns the rows that overlap a half-open interval', () => {
   const rows = getHourlyRows(buildForecast(), getTestInstant('14:59'), getTestInstant('16:00'));
 
   expect(rows.map((row) => row.time)).toEqual([getTestInstant('14:00'), getTestInstant('15:00')]);

@@ -4,7 +4,7 @@ import { isFresh, isStale } from './freshness';
 
 const forecast = buildForecast({ now: getTestInstant('09:00') });
 
-it.each([
+test.each([
   ['09:00', true],
   ['09:29', true],
   ['09:30', false],
@@ -12,11 +12,11 @@ it.each([
   expect(isFresh(forecast, getTestInstant(time))).toBe(expected);
 });
 
-it('does not treat a forecast fetched in the future as fresh', () => {
+test('does not treat a forecast fetched in the future as fresh', () => {
   expect(isFresh(forecast, getTestInstant('08:50'))).toBe(false);
 });
 
-it.each([
+test.each([
   ['09:00', false],
   ['09:01', true],
 ])('at %s the next day, isStale is %s', (time, expected) => {

@@ -5,7 +5,7 @@ import { describePolarState, getSunTimes } from './sun-times';
 
 const NO_SUN_TIMES = { sunrise: null, sunset: null };
 
-it('returns sunrise and sunset on an ordinary day', () => {
+test('returns sunrise and sunset on an ordinary day', () => {
   expect(getSunTimes(buildForecast(), TEST_DATE)).toEqual({
     sunrise: getTestInstant('06:00'),
     sunset: getTestInstant('20:00'),
@@ -13,7 +13,7 @@ it('returns sunrise and sunset on an ordinary day', () => {
   });
 });
 
-it.each([
+test.each([
   [true, 'The sun does not set'],
   [false, 'The sun does not rise'],
 ])('without sun times and with isDay %s all day, says "%s"', (isDay, expected) => {
@@ -22,6 +22,6 @@ it.each([
   expect(describePolarState(getSunTimes(forecast, TEST_DATE), buildFormatter())).toBe(expected);
 });
 
-it('does not mistake missing sun times for a polar day', () => {
+test('does not mistake missing sun times for a polar day', () => {
   expect(getSunTimes(buildForecast({ daily: NO_SUN_TIMES }), TEST_DATE).polarState).toBeNull();
 });

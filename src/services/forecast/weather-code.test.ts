@@ -7,7 +7,7 @@ import {
   getWeatherIconId,
 } from './weather-code';
 
-it.each([
+test.each([
   ['clear', [0, 1]],
   ['cloud', [2, 3, 4, 46, 50, 68, 78, 87, 100]],
   ['fog', [45, 48]],
@@ -18,7 +18,7 @@ it.each([
   expect(new Set(codes.map(getWeatherCategory))).toEqual(new Set([expected]));
 });
 
-it.each([
+test.each([
   [[0, 3, 45], 45],
   [[82, 71], 71],
   [[75, 95], 95],
@@ -30,7 +30,7 @@ it.each([
   expect(getMostSevereCode(codes)).toBe(expected);
 });
 
-it.each([
+test.each([
   [0, true, 'clear-day'],
   [0, false, 'clear-night'],
   [63, false, 'rain'],
@@ -40,7 +40,7 @@ it.each([
   expect(getWeatherIconId(code, isDay)).toBe(expected);
 });
 
-it.each([
+test.each([
   [61, 'Light rain'],
   [42, 'Cloudy'],
   [null, 'No data'],

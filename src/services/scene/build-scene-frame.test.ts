@@ -35,7 +35,7 @@ function getSpeed(frame: SceneFrame, layerId: string, property: string) {
 }
 
 describe('effects', () => {
-  it.each([
+  test.each([
     ['sun', 0, '10:00'],
     ['moon', 0, '23:00'],
     ['stars-0', 0, '23:00'],
@@ -49,7 +49,7 @@ describe('effects', () => {
     expect(listLayerIds(buildWeatherFrame({ weatherCode }, time))).toContain(layerId);
   });
 
-  it.each([
+  test.each([
     ['sun', 0, '23:00'],
     ['sun', 3, '10:00'],
     ['moon', 0, '10:00'],
@@ -60,13 +60,13 @@ describe('effects', () => {
     expect(listLayerIds(buildWeatherFrame({ weatherCode }, time))).not.toContain(layerId);
   });
 
-  it('shows no stars under the midnight sun', () => {
+  test('shows no stars under the midnight sun', () => {
     const now = Date.parse('2026-06-21T00:45+02:00');
     const frame = buildFrame({ place: { latitude: 69.65, longitude: 18.96 }, forecast: null, now });
     expect(listLayerIds(frame)).not.toContain('stars-0');
   });
 
-  it('drifts clouds faster in a stronger wind', () => {
+  test('drifts clouds faster in a stronger wind', () => {
     const calm = buildWeatherFrame({ weatherCode: 2, windSpeedKmh: 10 });
     const windy = buildWeatherFrame({ weatherCode: 2, windSpeedKmh: 40 });
     expect(getSpeed(windy, 'cloud-0', 'translateX')).toBeGreaterThan(
@@ -74,7 +74,7 @@ describe('effects', () => {
     );
   });
 
-  it.each([
+  test.each([
     [0, 0.08],
     [45, 0.45],
   ])('in a wind of %d km/h slants rain by %d', (windSpeedKmh, expected) => {
@@ -84,7 +84,7 @@ describe('effects', () => {
     ).toBeCloseTo(expected);
   });
 
-  it('flashes lightning at most twice a second', () => {
+  test('flashes lightning at most twice a second', () => {
     const { keyframes, durationMs } = LIGHTNING_TRACK;
     const peakTimes = keyframes
       .filter(([, value], index) => value > (keyframes[index - 1]?.[1] ?? 0))
@@ -93,7 +93,7 @@ describe('effects', () => {
     expect(Math.min(...intervals)).toBeGreaterThanOrEqual(500);
   });
 
-  it.each([
+  test.each([
     ['a waxing crescent', 1 / 6, true, 'M50 0A50 50 0 0 1 50 100A25 50 0 0 0 50 0Z'],
     ['a mirrored crescent', 1 / 6, false, 'M50 0A50 50 0 0 0 50 100A25 50 0 0 1 50 0Z'],
     ['a waxing gibbous moon', 1 / 3, true, 'M50 0A50 50 0 0 1 50 100A25 50 0 0 1 50 0Z'],
@@ -103,7 +103,7 @@ describe('effects', () => {
 });
 
 describe('caption', () => {
-  it.each([
+  test.each([
     ['08:00', 'A bright morning. No umbrella needed.'],
     ['14:00', 'A sunny afternoon. Wear light layers.'],
     ['20:30', 'A clear evening. Wear light layers.'],
@@ -115,7 +115,7 @@ describe('caption', () => {
     });
   });
 
-  it.each([
+  test.each([
     [{ weatherCode: 95 }, 'Thunder about'],
     [{ weatherCode: 66 }, 'Freezing rain'],
     [{ weatherCode: 65 }, 'It is pouring'],
@@ -127,14 +127,14 @@ describe('caption', () => {
     expect(buildWeatherFrame(hourly).caption?.line).toContain(expected);
   });
 
-  it('announces a change of weather', () => {
+  test('announces a change of weather', () => {
     const forecast = buildForecast({
       hours: { 13: { weatherCode: 63, precipitationProbability: 80 } },
     });
     expect(buildFrame({ forecast }).caption?.line).toContain('Rain from about 13:00');
   });
 
-  it('names the umbrella when a few drops come before real rain', () => {
+  test('names the umbrella when a few drops come before real rain', () => {
     const forecast = buildForecast({
       hours: {
         12: { weatherCode: 51, precipitationProbability: 20 },
@@ -144,18 +144,18 @@ describe('caption', () => {
     expect(buildFrame({ forecast }).caption?.line).toContain('Take an umbrella');
   });
 
-  it('never says that no umbrella is needed while drizzle falls', () => {
+  test('never says that no umbrella is needed while drizzle falls', () => {
     const { caption } = buildWeatherFrame({ weatherCode: 53, precipitationProbability: 20 });
     expect(caption?.line).toBe('A wet morning. Wear light layers.');
   });
 
-  it('is right to left in Arabic', () => {
+  test('is right to left in Arabic', () => {
     expect(buildFrame({ formatter: buildFormatter({ language: 'ar' }) }).caption?.style.isRtl).toBe(
       true,
     );
   });
 
-  it('is absent without a forecast', () => {
+  test('is absent without a forecast', () => {
     expect(buildFrame({ forecast: null }).caption).toBeNull();
   });
 });

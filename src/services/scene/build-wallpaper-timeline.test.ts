@@ -59,7 +59,7 @@ function measureDemandingTimeline(getSceneForDate: (date: string) => Scene) {
   return Buffer.byteLength(JSON.stringify(timeline));
 }
 
-it('survives JSON and shows what the app shows', () => {
+test('survives JSON and shows what the app shows', () => {
   const forecast = buildChangeableForecast();
   const now = getTestInstant('15:00');
   const published: WallpaperTimeline = JSON.parse(JSON.stringify(buildTimeline({ forecast })));
@@ -76,7 +76,7 @@ it('survives JSON and shows what the app shows', () => {
   );
 });
 
-it('has a frame every 5 minutes in the next twilight', () => {
+test('has a frame every 5 minutes in the next twilight', () => {
   const startTimes = buildTimeline().frames.map((frame) => frame.startsAt);
   const expectedTimes = ['19:50', '19:55', '20:00', '20:05', '20:10'].map((time) =>
     getTestInstant(time),
@@ -84,7 +84,7 @@ it('has a frame every 5 minutes in the next twilight', () => {
   expect(startTimes).toEqual(expect.arrayContaining(expectedTimes));
 });
 
-it('changes the weather on the local hour where the offset is not whole hours', () => {
+test('changes the weather on the local hour where the offset is not whole hours', () => {
   const now = Date.parse('2026-06-25T09:00+05:45');
   const utcOffsets = [{ startsAt: 0, offsetSeconds: 20_700 }];
   const timeline = buildTimeline({
@@ -94,22 +94,22 @@ it('changes the weather on the local hour where the offset is not whole hours', 
   expect(listLayerIdsAt(timeline, Date.parse('2026-06-28T14:00+05:45'))).toContain('rain-0');
 });
 
-it('shows the weather until the last minute of the forecast', () => {
+test('shows the weather until the last minute of the forecast', () => {
   expect(listLayerIdsAt(buildTimeline(), getTestInstant('23:59', 6))).toContain('rain-0');
 });
 
 describe.each([7, 40])('%d days on, past the end of the forecast', (dayOffset) => {
-  it('shows no weather', () => {
+  test('shows no weather', () => {
     expect(listLayerIdsAt(buildTimeline(), getTestInstant('00:00', dayOffset))).not.toContain(
       'rain-0',
     );
   });
 
-  it('shows no caption', () => {
+  test('shows no caption', () => {
     expect(getFrameAt(buildTimeline(), getTestInstant('00:00', dayOffset)).caption).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['12:00', 'sun'],
     ['23:30', 'moon'],
   ])('at %s shows the %s', (time, layerId) => {
@@ -117,13 +117,13 @@ describe.each([7, 40])('%d days on, past the end of the forecast', (dayOffset) =
   });
 });
 
-it('follows the sun without a forecast', () => {
+test('follows the sun without a forecast', () => {
   expect(listLayerIdsAt(buildTimeline({ forecast: null }), getTestInstant('23:30', 3))).toContain(
     'moon',
   );
 });
 
-it.each([
+test.each([
   ['23:59', 2, false],
   ['00:00', 3, true],
   ['00:00', 4, false],
@@ -140,29 +140,29 @@ describe('when the entitlement lapses', () => {
   const lapsesAt = getTestInstant('09:00', 3);
   const timeline = buildTimeline({ getSceneForDate: () => MARKED_SCENE, lapsesAt });
 
-  it('keeps the chosen scene until then', () => {
+  test('keeps the chosen scene until then', () => {
     expect(listLayerIdsAt(timeline, lapsesAt - 1)).toEqual(['marker']);
   });
 
-  it('switches to a Story scene', () => {
+  test('switches to a Story scene', () => {
     expect(listLayerIdsAt(timeline, lapsesAt)).toContain('character-outfit');
   });
 
-  it('stops moving', () => {
+  test('stops moving', () => {
     expect(getFrameAt(timeline, lapsesAt).layers.flatMap((layer) => layer.tracks)).toEqual([]);
   });
 
-  it('drops the caption', () => {
+  test('drops the caption', () => {
     expect(getFrameAt(timeline, lapsesAt).caption).toBeNull();
   });
 });
 
 describe('size', () => {
-  it.each(SCENES)('is at most 500 KB for $id', (scene) => {
+  test.each(SCENES)('is at most 500 KB for $id', (scene) => {
     expect(measureDemandingTimeline(() => scene)).toBeLessThanOrEqual(MAX_TIMELINE_BYTES);
   });
 
-  it.each([0, 1, 2, 3, 7, 10])(
+  test.each([0, 1, 2, 3, 7, 10])(
     'is at most 500 KB for Daily Mix, %d days into its cycle',
     (dayCount) => {
       const seedDate = addDays(TEST_DATE, -dayCount);

@@ -15,7 +15,7 @@ import { DAY_LEVEL } from './sky-position';
 import { encodeTimeline } from './timeline-codec';
 import { freezeLayer } from './tracks';
 
-export type WallpaperTimelineInput = {
+export interface WallpaperTimelineInput {
   /** The scene for a local date (YYYY-MM-DD) at the place. */
   getSceneForDate: (date: string) => Scene;
   place: Coordinates | null;
@@ -25,7 +25,7 @@ export type WallpaperTimelineInput = {
   formatter: Formatter;
   /** When the entitlement lapses, or null if it never does. */
   lapsesAt: number | null;
-};
+}
 
 /** A still, sunlit picture that claims no time of day or weather. */
 function buildLapseFrame(scene: Scene, startsAt: number): SceneFrame {

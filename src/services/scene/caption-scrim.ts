@@ -9,7 +9,10 @@ import { quantize } from './scene-math';
 export const PALE_SCRIM_SLOT = 'sky-pale';
 
 /** No layer or one, and the colours behind the caption once it is drawn. */
-export type CaptionScrim = { layers: Layer[]; backdrops: readonly Rgb[] };
+export interface CaptionScrim {
+  layers: Layer[];
+  backdrops: readonly Rgb[];
+}
 
 const SCRIM_HEIGHT = 1300;
 /** White text is kept unless navy text needs this much less scrim. */

@@ -16,7 +16,10 @@ import {
 
 import type { SceneAdvice } from './scene-conditions';
 
-export type CaptionText = { temperature: string; line: string };
+export interface CaptionText {
+  temperature: string;
+  line: string;
+}
 
 type DayPeriod = keyof typeof en.caption.sky;
 type SkyKind = keyof typeof en.caption.sky.morning;

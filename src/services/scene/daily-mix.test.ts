@@ -28,7 +28,7 @@ const catalogs = fc
   .tuple(fc.integer({ min: 3, max: 8 }), fc.integer({ min: 0, max: 8 }))
   .map(([storyCount, realisticCount]) => buildScenes(storyCount, realisticCount));
 
-it('never repeats on consecutive days in ten years, also before the seed date', () => {
+test('never repeats on consecutive days in ten years, also before the seed date', () => {
   fc.assert(
     fc.property(seedDates, catalogs, (seedDate, scenes) => {
       const days = listDays(seedDate, scenes, TEN_YEARS_IN_DAYS, -30);
@@ -38,7 +38,7 @@ it('never repeats on consecutive days in ten years, also before the seed date', 
   );
 });
 
-it('shows every scene once in each cycle for ten years', () => {
+test('shows every scene once in each cycle for ten years', () => {
   fc.assert(
     fc.property(seedDates, catalogs, (seedDate, scenes) => {
       const days = listDays(seedDate, scenes, TEN_YEARS_IN_DAYS);
@@ -50,17 +50,17 @@ it('shows every scene once in each cycle for ten years', () => {
   );
 });
 
-it('alternates the styles', () => {
+test('alternates the styles', () => {
   const styles = listDays('2026-06-25', buildScenes(6, 6), 4, 10).map((scene) => scene.style);
   expect(styles).toEqual(['realistic', 'story', 'realistic', 'story']);
 });
 
-it('orders each cycle differently', () => {
+test('orders each cycle differently', () => {
   const scenes = buildScenes(6, 6);
   expect(listDays('2026-06-25', scenes, 12, 12)).not.toEqual(listDays('2026-06-25', scenes, 12));
 });
 
-it('orders the scenes differently for another seed date', () => {
+test('orders the scenes differently for another seed date', () => {
   const scenes = buildScenes(6, 6);
   expect(listDays('2026-06-26', scenes, 12)).not.toEqual(listDays('2026-06-25', scenes, 12));
 });

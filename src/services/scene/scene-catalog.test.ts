@@ -54,12 +54,12 @@ describe.each(SCENES)('$id', (scene) => {
     frames = buildAllFrames(scene);
   });
 
-  it('needs at most 64 MB of bitmaps in any frame', () => {
+  test('needs at most 64 MB of bitmaps in any frame', () => {
     expect(Math.max(...frames.map(getBitmapMegabytes))).toBeLessThanOrEqual(64);
   });
 
   // Android holds two frames during a change, and can shrink SVG layers but not images.
-  it('needs at most 32 MB of images in any frame', () => {
+  test('needs at most 32 MB of images in any frame', () => {
     const imageFrames = frames.map((frame) => ({
       ...frame,
       layers: frame.layers.filter(({ source }) => source.type === 'image'),
@@ -68,7 +68,7 @@ describe.each(SCENES)('$id', (scene) => {
     expect(Math.max(...imageFrames.map(getBitmapMegabytes))).toBeLessThanOrEqual(32);
   });
 
-  it.each(['12:00', '23:30'])(
+  test.each(['12:00', '23:30'])(
     'lets the wallpaper draw at 15 fps under a calm, clear sky at %s',
     (time) => {
       const now = getTestInstant(time);
@@ -87,13 +87,13 @@ describe.each(SCENES)('$id', (scene) => {
     },
   );
 
-  it('has at most 150 palette slots', () => {
+  test('has at most 150 palette slots', () => {
     expect(
       Math.max(...frames.map(({ palette }) => Object.keys(palette).length)),
     ).toBeLessThanOrEqual(150);
   });
 
-  it('has a valid colour for every slot that it uses', () => {
+  test('has a valid colour for every slot that it uses', () => {
     const invalidSlots = frames.flatMap(({ layers, palette }) =>
       layers
         .flatMap(listUsedSlots)
@@ -102,14 +102,14 @@ describe.each(SCENES)('$id', (scene) => {
     expect(invalidSlots).toEqual([]);
   });
 
-  it('gives each layer of a frame its own id', () => {
+  test('gives each layer of a frame its own id', () => {
     const repeatedIds = frames.flatMap(({ layers }) =>
       layers.map(({ id }) => id).filter((id, index, ids) => ids.indexOf(id) !== index),
     );
     expect(repeatedIds).toEqual([]);
   });
 
-  it('gives a layer at most one track per property', () => {
+  test('gives a layer at most one track per property', () => {
     const layers = frames.flatMap((frame) => frame.layers);
     const invalidLayers = layers.filter(
       ({ tracks }) => new Set(tracks.map((track) => track.property)).size < tracks.length,
@@ -117,7 +117,7 @@ describe.each(SCENES)('$id', (scene) => {
     expect(invalidLayers.map(({ id }) => id)).toEqual([]);
   });
 
-  it('has keyframes that ascend strictly from 0 to 1', () => {
+  test('has keyframes that ascend strictly from 0 to 1', () => {
     const tracks = frames.flatMap(({ layers }) => layers.flatMap((layer) => layer.tracks));
     const invalidTracks = tracks.filter(
       ({ keyframes }) =>
@@ -128,7 +128,7 @@ describe.each(SCENES)('$id', (scene) => {
     expect(invalidTracks).toEqual([]);
   });
 
-  it('keeps a top caption at 4.5:1 in every light', () => {
+  test('keeps a top caption at 4.5:1 in every light', () => {
     const ratios = MOMENTS.flatMap((moment) => {
       const picture = scene.buildPicture(getSceneConditions(moment, null), {
         type: 'full',
@@ -142,12 +142,12 @@ describe.each(SCENES)('$id', (scene) => {
 });
 
 describe.each(SCENES.filter((scene) => scene.style === 'story'))('Story scene $id', (scene) => {
-  it.each(COMPOSITIONS)('shows the character in %j', (composition) => {
+  test.each(COMPOSITIONS)('shows the character in %j', (composition) => {
     const { layers } = buildSampleFrame(scene, 'noon', composition);
     expect(layers.map(({ id }) => id)).toContain('character-outfit');
   });
 
-  it('keeps the character above a bottom caption', () => {
+  test('keeps the character above a bottom caption', () => {
     const { layers } = buildSampleFrame(scene, 'noon', { type: 'full', captionPosition: 'bottom' });
     const [, y = NaN, , height = NaN] =
       layers.find(({ id }) => id === 'character-outfit')?.rect ?? [];
@@ -155,7 +155,7 @@ describe.each(SCENES.filter((scene) => scene.style === 'story'))('Story scene $i
   });
 });
 
-it.each([
+test.each([
   ['center', 'noon'],
   ['center', 'night'],
   ['bottom', 'noon'],
@@ -174,7 +174,7 @@ it.each([
   },
 );
 
-it('keeps white text at 4.5:1 on the sky colours in every light', () => {
+test('keeps white text at 4.5:1 on the sky colours in every light', () => {
   const colors = MOMENTS.flatMap(({ place, forecast, now }) =>
     Object.values(getSkyColors(place, forecast, now)),
   );
@@ -183,6 +183,6 @@ it('keeps white text at 4.5:1 on the sky colours in every light', () => {
   ).toBeGreaterThanOrEqual(4.5);
 });
 
-it('falls back to the default scene for an unknown id', () => {
+test('falls back to the default scene for an unknown id', () => {
   expect(getScene('removed-scene')).toBe(DEFAULT_SCENE);
 });

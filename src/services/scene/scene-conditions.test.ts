@@ -17,7 +17,7 @@ function getForecastConditions(options: ForecastOptions) {
 }
 
 describe('sun', () => {
-  it.each([
+  test.each([
     ['05:29', -1],
     ['05:45', -0.5],
     ['06:00', 0],
@@ -32,12 +32,12 @@ describe('sun', () => {
     expect(sun.level).toBeCloseTo(expected);
   });
 
-  it('is halfway along its arc between sunrise and sunset', () => {
+  test('is halfway along its arc between sunrise and sunset', () => {
     const { sun } = getConditions({ forecast: buildForecast(), now: getTestInstant('13:00') });
     expect(sun).toMatchObject({ arcProgress: 0.5, arcHeight: 1 });
   });
 
-  it('is still up in Fairbanks at 00:15 on 22 June', () => {
+  test('is still up in Fairbanks at 00:15 on 22 June', () => {
     const now = Date.parse('2026-06-22T00:15-08:00');
     const forecast = buildForecast({
       now,
@@ -54,19 +54,19 @@ describe('sun', () => {
     ).toBe(1);
   });
 
-  it('stays above the horizon at midnight in polar day', () => {
+  test('stays above the horizon at midnight in polar day', () => {
     const now = Date.parse('2026-06-21T00:45+02:00');
     const forecast = buildForecast({ now, daily: { sunrise: null, sunset: null } });
     expect(getConditions({ place: TROMSO, forecast, now }).sun.level).toBeGreaterThan(0);
   });
 
-  it('gives twilight at noon in polar night', () => {
+  test('gives twilight at noon in polar night', () => {
     const now = Date.parse('2026-12-21T11:45+01:00');
     const forecast = buildForecast({ now, daily: { sunrise: null, sunset: null } });
     expect(getConditions({ place: TROMSO, forecast, now }).sun.level).toBeCloseTo(-0.5);
   });
 
-  it.each([
+  test.each([
     [12, 3],
     [23, -1],
   ])('follows the device clock without a place: hour %d has level %d', (hour, expected) => {
@@ -78,7 +78,7 @@ describe('sun', () => {
 describe('moon', () => {
   const FIRST_QUARTER = Date.parse('2024-04-15T19:13Z');
 
-  it.each([
+  test.each([
     ['2024-04-08T18:21Z', 0],
     ['2024-04-15T19:13Z', 0.25],
     ['2024-04-23T23:49Z', 0.5],
@@ -87,28 +87,28 @@ describe('moon', () => {
     expect(getConditions({ now: Date.parse(instant) }).moon.phase).toBe(expected);
   });
 
-  it('waxes on the right north of the equator', () => {
+  test('waxes on the right north of the equator', () => {
     expect(getConditions({ now: FIRST_QUARTER }).moon.isLitOnRight).toBe(true);
   });
 
-  it('waxes on the left south of the equator', () => {
+  test('waxes on the left south of the equator', () => {
     expect(getConditions({ place: SYDNEY, now: FIRST_QUARTER }).moon.isLitOnRight).toBe(false);
   });
 });
 
 describe('weather', () => {
-  it('is absent without a forecast', () => {
+  test('is absent without a forecast', () => {
     expect(getConditions({}).weather).toEqual(NO_WEATHER);
   });
 
-  it('is absent once the forecast has run out', () => {
+  test('is absent once the forecast has run out', () => {
     const forecast = buildForecast({ hourly: { weatherCode: 63 } });
     expect(getConditions({ forecast, now: getTestInstant('09:00', 7) }).weather).toEqual(
       NO_WEATHER,
     );
   });
 
-  it.each([
+  test.each([
     [null, { cloudCover: 0, overcast: 0 }],
     [2, { cloudCover: 0.5, overcast: 0 }],
     [3, { overcast: 1, rain: 0 }],
@@ -122,20 +122,20 @@ describe('weather', () => {
     expect(getForecastConditions({ hourly: { weatherCode } }).weather).toMatchObject(expected);
   });
 
-  it('keeps a clear sky open whatever the cloud cover says', () => {
+  test('keeps a clear sky open whatever the cloud cover says', () => {
     const { weather } = getForecastConditions({
       hourly: { weatherCode: 0, cloudCoverPercent: 100 },
     });
     expect(weather.cloudCover).toBe(0.25);
   });
 
-  it('keeps settled snow under a clear sky', () => {
+  test('keeps settled snow under a clear sky', () => {
     expect(getForecastConditions({ hourly: { snowDepthCm: 8 } }).weather.snowCover).toBe(1);
   });
 });
 
 describe('character', () => {
-  it.each([
+  test.each([
     ['open', 'rain falls', { hourly: { weatherCode: 53, precipitationProbability: 20 } }],
     ['closed', 'the verdict is take', { hours: { 15: { precipitationProbability: 70 } } }],
     ['closed', 'the verdict is maybe', { hours: { 15: { precipitationProbability: 30 } } }],
@@ -145,7 +145,7 @@ describe('character', () => {
     expect(getForecastConditions(options).character.umbrella).toBe(expected);
   });
 
-  it('wears the outfit cue', () => {
+  test('wears the outfit cue', () => {
     const { character } = getForecastConditions({
       hourly: { apparentTemperature: 3 },
       daily: { minTemperature: 1, maxTemperature: 8 },

@@ -18,24 +18,30 @@ import {
   type SunState,
 } from './sky-position';
 
-export type CharacterState = { outfit: Outfit; umbrella: 'open' | 'closed' | 'absent' };
+export interface CharacterState {
+  outfit: Outfit;
+  umbrella: 'open' | 'closed' | 'absent';
+}
 
 /** Everything that a picture depends on, in any style. Values are quantised. */
-export type SceneConditions = {
+export interface SceneConditions {
   sun: SunState;
   moon: MoonState;
   weather: SceneWeather;
   character: CharacterState;
-};
+}
 
-export type SceneMoment = {
+export interface SceneMoment {
   /** Null before the user has a place. */
   place: Coordinates | null;
   forecast: Forecast | null;
   now: number;
-};
+}
 
-export type SceneAdvice = { umbrella: UmbrellaAdvice; outfit: OutfitAdvice | null };
+export interface SceneAdvice {
+  umbrella: UmbrellaAdvice;
+  outfit: OutfitAdvice | null;
+}
 
 const DEFAULT_OUTFIT: Outfit = 'layers';
 

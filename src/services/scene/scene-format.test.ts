@@ -25,7 +25,7 @@ function approximate(expected: Record<string, number>) {
 describe('frame selection', () => {
   const { frameStartsAt, loopStartsAt, cases } = vectors.frameSelection;
 
-  it.each(cases)('$name', ({ now, lapseAt, expected }) => {
+  test.each(cases)('$name', ({ now, lapseAt, expected }) => {
     const timeline = {
       frames: frameStartsAt.map((startsAt, index) => ({ startsAt, label: String(index) })),
       loopStartsAt,
@@ -36,7 +36,7 @@ describe('frame selection', () => {
 });
 
 describe('track evaluation', () => {
-  it.each(vectors.trackEvaluation)(
+  test.each(vectors.trackEvaluation)(
     '$name',
     ({ keyframes, durationMs, phase, elapsedMs, expected }) => {
       const pairs = keyframes.map(([offset = 0, value = 0]): Keyframe => [offset, value]);
@@ -48,7 +48,7 @@ describe('track evaluation', () => {
 });
 
 describe('phase keeping', () => {
-  it.each(vectors.phaseKeeping)('$name', ({ phase, steps, expected }) => {
+  test.each(vectors.phaseKeeping)('$name', ({ phase, steps, expected }) => {
     let phases: TrackPhases = {};
     for (const { durationMs, elapsedMs } of steps) {
       phases = advanceTrack(phases, buildTrack({ durationMs, phase }), elapsedMs);
@@ -58,11 +58,11 @@ describe('phase keeping', () => {
 });
 
 describe('scene layout', () => {
-  it.each(vectors.sceneLayout)('$name', ({ width, height, pan, expected }) => {
+  test.each(vectors.sceneLayout)('$name', ({ width, height, pan, expected }) => {
     expect(getSceneLayout({ width, height }, SCENE_RECT, pan)).toEqual(approximate(expected));
   });
 
-  it('anchors a crop at its own bottom edge', () => {
+  test('anchors a crop at its own bottom edge', () => {
     const layout = getSceneLayout({ width: 360, height: 300 }, [0, 400, 1440, 1480]);
     expect(layout).toEqual(approximate({ scale: 0.25, originX: 0, originY: -170 }));
   });
@@ -71,7 +71,7 @@ describe('scene layout', () => {
 describe.each(CAPTION_POSITIONS)('caption layout at %s', (position) => {
   const cases = vectors.captionLayout.filter((vector) => vector.position === position);
 
-  it.each(cases)('$name', ({ width, height, plateOpacity, expected }) => {
+  test.each(cases)('$name', ({ width, height, plateOpacity, expected }) => {
     expect(getCaptionLayout({ width, height }, { position, plateOpacity })).toEqual(
       approximate(expected),
     );

@@ -11,14 +11,29 @@ export type Rect = readonly [x: number, y: number, width: number, height: number
 
 export const SCENE_RECT: Rect = [0, 0, SCENE_WIDTH, SCENE_HEIGHT];
 
-export type GradientStop = { offset: number; slot: string; opacity: number };
+export interface GradientStop {
+  offset: number;
+  slot: string;
+  opacity: number;
+}
 
 /** A vertical gradient, drawn without a bitmap. */
-export type GradientSource = { type: 'gradient'; stops: readonly GradientStop[] };
+export interface GradientSource {
+  type: 'gradient';
+  stops: readonly GradientStop[];
+}
 /** A WebP file; `pixelSize` is its decoded size. */
-export type ImageSource = { type: 'image'; assetId: string; pixelSize: Size };
+export interface ImageSource {
+  type: 'image';
+  assetId: string;
+  pixelSize: Size;
+}
 /** SVG text with `var(--slot)` colours; `resolution` is bitmap pixels per screen pixel, up to 1. */
-export type SvgSource = { type: 'svg'; svg: string; resolution: number };
+export interface SvgSource {
+  type: 'svg';
+  svg: string;
+  resolution: number;
+}
 export type Source = GradientSource | ImageSource | SvgSource;
 
 /** Maps each slot to `#rrggbb` or `#rrggbbaa`. */
@@ -27,16 +42,16 @@ export type Palette = Readonly<Record<string, string>>;
 export type TrackProperty = 'translateX' | 'translateY' | 'rotate' | 'opacity';
 export type Keyframe = readonly [offset: number, value: number];
 
-export type Track = {
+export interface Track {
   property: TrackProperty;
   durationMs: number;
   /** The phase, from 0 to 1, at which the track starts and at which a still is drawn. */
   phase: number;
   /** Offsets ascend strictly from 0 to 1. */
   keyframes: readonly Keyframe[];
-};
+}
 
-export type Layer = {
+export interface Layer {
   /** Unique within a frame. A layer with the same id in the next frame keeps its phases. */
   id: string;
   source: Source;
@@ -48,22 +63,26 @@ export type Layer = {
   pivot?: Point;
   /** At most one per property. */
   tracks: readonly Track[];
-};
+}
 
 export const CAPTION_POSITIONS = ['top', 'center', 'bottom'] as const;
 export type CaptionPosition = (typeof CAPTION_POSITIONS)[number];
 
-export type CaptionStyle = {
+export interface CaptionStyle {
   position: CaptionPosition;
   isRtl: boolean;
   textColor: string;
   plateColor: string;
   plateOpacity: number;
-};
+}
 
-export type Caption = { temperature: string; line: string; style: CaptionStyle };
+export interface Caption {
+  temperature: string;
+  line: string;
+  style: CaptionStyle;
+}
 
-export type SceneFrame = {
+export interface SceneFrame {
   startsAt: number;
   /** The part of the scene that covers the viewport. Always `SCENE_RECT` in a timeline. */
   crop: Rect;
@@ -71,26 +90,26 @@ export type SceneFrame = {
   /** Back to front. */
   layers: readonly Layer[];
   caption: Caption | null;
-};
+}
 
 // In a timeline, a number in place of an object is an index into the table of that type.
 
-export type TimelinePalette = {
+export interface TimelinePalette {
   slotList: number;
   /** Space-separated hexadecimal colours without `#`, in the order of the slot list. */
   colors: string;
-};
+}
 
 export type TimelineLayer = Omit<Layer, 'source' | 'tracks'> & { source: number; tracks: number[] };
 
-export type TimelineFrame = {
+export interface TimelineFrame {
   startsAt: number;
   palette: number;
   layers: number[];
   caption: { temperature: string; line: string; style: number } | null;
-};
+}
 
-export type WallpaperTimeline = {
+export interface WallpaperTimeline {
   version: typeof TIMELINE_VERSION;
   sources: Source[];
   slotLists: string[][];
@@ -104,4 +123,4 @@ export type WallpaperTimeline = {
   loopStartsAt: number;
   /** Replaces every other frame from its `startsAt`, when the entitlement lapses. */
   lapseFrame: TimelineFrame | null;
-};
+}

@@ -6,12 +6,19 @@ import {
   SCENE_WIDTH,
 } from './scene-format';
 
-export type Viewport = { width: number; height: number };
+export interface Viewport {
+  width: number;
+  height: number;
+}
 
 /** A scene point (x, y) appears at (originX + x * scale, originY + y * scale). */
-export type SceneLayout = { scale: number; originX: number; originY: number };
+export interface SceneLayout {
+  scale: number;
+  originX: number;
+  originY: number;
+}
 
-export type CaptionLayout = {
+export interface CaptionLayout {
   centerX: number;
   centerY: number;
   maxTextWidth: number;
@@ -23,7 +30,7 @@ export type CaptionLayout = {
   paddingY: number;
   cornerRadius: number;
   plateOpacity: number;
-};
+}
 
 const CAPTION_CENTER_FRACTIONS: Record<CaptionPosition, number> = {
   top: 0.28,

@@ -10,7 +10,7 @@ import {
 import { clamp, quantize } from './scene-math';
 
 /** The strength of each effect, from 0 (absent) to 1. */
-export type SceneWeather = {
+export interface SceneWeather {
   /** Separate clouds. */
   cloudCover: number;
   /** The closed deck above them, which hides the sun and greys the light. */
@@ -24,7 +24,7 @@ export type SceneWeather = {
   hasThunder: boolean;
   /** A multiple of 10, up to `MAX_WIND_SPEED_KMH`. */
   windSpeedKmh: number;
-};
+}
 
 export const DRIZZLE_STRENGTH = 0.25;
 export const MAX_WIND_SPEED_KMH = 60;

@@ -9,20 +9,20 @@ export type SceneComposition =
   | { type: 'full'; captionPosition: CaptionPosition | null }
   | { type: 'header'; isRtl: boolean };
 
-export type ScenePicture = {
+export interface ScenePicture {
   crop: Rect;
   palette: Palette;
   layers: readonly Layer[];
   /** The lightest and darkest colours that can pass behind a caption in `TOP_CAPTION_BAND`. */
   topCaptionBackdrops: readonly Rgb[];
-};
+}
 
-export type Scene = {
+export interface Scene {
   id: string;
   style: SceneStyle;
   /** Pure: a timeline calls it once for each distinct set of conditions. */
   buildPicture: (conditions: SceneConditions, composition: SceneComposition) => ScenePicture;
-};
+}
 
 /** The rows that a top caption of two lines covers on a phone. */
 export const TOP_CAPTION_BAND = { top: 470, bottom: 880 } as const;

@@ -8,7 +8,10 @@ import { getSceneWeather } from './scene-weather';
 import { getLighting } from './sky-lighting';
 
 /** The two ends of a vertical gradient, as `#rrggbb`. */
-export type SkyColors = { top: string; bottom: string };
+export interface SkyColors {
+  top: string;
+  bottom: string;
+}
 
 /** The sky at `place`, deepened so that white text reaches 4.5:1 anywhere on it. */
 export function getSkyColors(

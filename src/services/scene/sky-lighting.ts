@@ -4,7 +4,7 @@ import type { SceneWeather } from './scene-weather';
 import { DAY_LEVEL, NIGHT_LEVEL, type SunState } from './sky-position';
 
 /** The sky from the top down, the light that falls on lit and shaded sides, and the clouds. */
-export type Lighting = {
+export interface Lighting {
   skyTop: Rgb;
   skyMiddle: Rgb;
   skyLow: Rgb;
@@ -13,7 +13,7 @@ export type Lighting = {
   ambientLight: Rgb;
   cloud: Rgb;
   cloudShade: Rgb;
-};
+}
 
 type HexPair = [string, string];
 

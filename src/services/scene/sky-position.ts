@@ -12,7 +12,7 @@ export const DAY_LEVEL = 3;
 /** tools/scenery/sky/celestial.py renders a sprite for each phase except the new moon. */
 export const MOON_PHASE_COUNT = 24;
 
-export type SunState = {
+export interface SunState {
   /**
    * Twilight bands since sunrise or until sunset: `NIGHT_LEVEL` from 30 minutes on the dark side,
    * 0 on the horizon, 1 in golden light and `DAY_LEVEL` in full day.
@@ -23,13 +23,13 @@ export type SunState = {
   arcProgress: number;
   /** Height on that arc, from 0 (the skyline) to 1. */
   arcHeight: number;
-};
+}
 
-export type MoonState = {
+export interface MoonState {
   /** 0 is new, 0.25 first quarter, 0.5 full, 0.75 last quarter. */
   phase: number;
   isLitOnRight: boolean;
-};
+}
 
 const TWILIGHT_BAND_MS = 30 * MINUTE_MS;
 const TWILIGHT_BAND_DEGREES = 6;

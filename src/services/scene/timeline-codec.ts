@@ -16,7 +16,10 @@ import {
 } from './scene-format';
 import { floorMod } from './scene-math';
 
-type Table<Value, Entry> = { entries: Entry[]; getIndex: (value: Value) => number };
+interface Table<Value, Entry> {
+  entries: Entry[];
+  getIndex: (value: Value) => number;
+}
 
 /** Holds each distinct entry once. A value that was seen before is not encoded again. */
 function createTable<Value, Entry>(encode: (value: Value) => Entry): Table<Value, Entry> {

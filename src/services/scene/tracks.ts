@@ -3,7 +3,12 @@ import { createCache } from '@/lib/cache';
 import type { Keyframe, Layer, Track, TrackProperty } from './scene-format';
 import { quantize } from './scene-math';
 
-type TrackRange = { from: number; to: number; durationMs: number; phase?: number };
+interface TrackRange {
+  from: number;
+  to: number;
+  durationMs: number;
+  phase?: number;
+}
 
 const OSCILLATION_SEGMENT_COUNT = 12;
 

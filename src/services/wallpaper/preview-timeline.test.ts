@@ -7,7 +7,7 @@ const now = getTestInstant('09:10');
 const place = buildPlace();
 const timeline = buildPreviewTimeline({ place, forecast: buildForecast({ now }), now });
 
-it.each([
+test.each([
   ['08:00', '09:10'],
   ['12:07', '12:00'],
   ['12:08', '12:15'],
@@ -16,7 +16,7 @@ it.each([
   expect(snapToFrame(timeline, getTestInstant(time))).toBe(getTestInstant(expected));
 });
 
-it('shows no weather icon without a forecast', () => {
+test('shows no weather icon without a forecast', () => {
   const { iconIds } = buildPreviewTimeline({ place, forecast: null, now });
   expect(iconIds).toEqual([null, null, null, null, null, null]);
 });

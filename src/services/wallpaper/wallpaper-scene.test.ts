@@ -9,22 +9,22 @@ import { wallpaperSettingsRepo } from './wallpaper-settings.repo';
 
 const DEFAULTS = wallpaperSettingsRepo.defaultValue;
 
-it.each(['realistic', 'dailyMix'] as const)('reverts %s to story without Plus', (style) => {
+test.each(['realistic', 'dailyMix'] as const)('reverts %s to story without Plus', (style) => {
   expect(getActiveStyle({ ...DEFAULTS, style }, false)).toBe('story');
 });
 
-it('ignores a Realistic id stored as the Story scene', () => {
+test('ignores a Realistic id stored as the Story scene', () => {
   expect(getChosenScene('story', { ...DEFAULTS, storySceneId: 'fjord' }).id).toBe(
     'lakeside-village',
   );
 });
 
-it('has a different name for each scene', () => {
+test('has a different name for each scene', () => {
   const names = SCENES.map((scene) => getSceneName(scene, getTranslator('en')));
   expect(new Set(names).size).toBe(12);
 });
 
-it('keeps the valid fields of damaged settings', async () => {
+test('keeps the valid fields of damaged settings', async () => {
   const data = { style: 7, textPosition: 'bottom', dailyMixSeedDate: '2026-13-45' };
   await AsyncStorage.setItem('skysill/wallpaper', JSON.stringify({ version: 1, data }));
   expect(await wallpaperSettingsRepo.read()).toMatchObject({

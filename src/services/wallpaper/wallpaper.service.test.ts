@@ -43,27 +43,27 @@ beforeEach(async () => {
   await updateWallpaperSettings({ isSet: true });
 });
 
-it('publishes nothing if the wallpaper was never set', async () => {
+test('publishes nothing if the wallpaper was never set', async () => {
   const services = buildServices();
   await updateWallpaperSettings({ isSet: false });
   await publishWallpaper(services);
   expect(services.wallpaper.publish).not.toHaveBeenCalled();
 });
 
-it('publishes if the wallpaper was set in the system picker', async () => {
+test('publishes if the wallpaper was set in the system picker', async () => {
   const services = buildServices({ isActive: true });
   await updateWallpaperSettings({ isSet: false });
   await publishWallpaper(services);
   expect(services.wallpaper.publish).toHaveBeenCalledTimes(1);
 });
 
-it('publishes once for concurrent calls with the same inputs', async () => {
+test('publishes once for concurrent calls with the same inputs', async () => {
   const services = buildServices();
   await Promise.all([publishWallpaper(services), publishWallpaper(services)]);
   expect(services.wallpaper.publish).toHaveBeenCalledTimes(1);
 });
 
-it.each<[string, () => Promise<unknown>]>([
+test.each<[string, () => Promise<unknown>]>([
   ['style', () => updateWallpaperSettings({ style: 'realistic' })],
   ['scene', () => updateWallpaperSettings({ storySceneId: 'desert-oasis' })],
   ['text position', () => updateWallpaperSettings({ textPosition: 'bottom' })],
@@ -78,7 +78,7 @@ it.each<[string, () => Promise<unknown>]>([
   expect(services.wallpaper.publish).toHaveBeenCalledTimes(2);
 });
 
-it('moves Daily Mix to the next day without a forecast', async () => {
+test('moves Daily Mix to the next day without a forecast', async () => {
   const services = buildServices();
   await forecastRepo.clear();
   await updateWallpaperSettings({ style: 'dailyMix' });
@@ -90,7 +90,7 @@ it('moves Daily Mix to the next day without a forecast', async () => {
   expect(getSources()).not.toEqual(previousSources);
 });
 
-it('tries again after a failed publish', async () => {
+test('tries again after a failed publish', async () => {
   const services = buildServices();
   services.wallpaper.publish.mockRejectedValueOnce(new Error('Disk full'));
   await expect(publishWallpaper(services)).rejects.toThrow('Disk full');
@@ -98,14 +98,14 @@ it('tries again after a failed publish', async () => {
   expect(services.wallpaper.publish).toHaveBeenCalledTimes(2);
 });
 
-it('drops the caption at the instant the preview ends', async () => {
+test('drops the caption at the instant the preview ends', async () => {
   const services = buildServices();
   await publishWallpaper(services);
   expect(getPublishedFrame(services, NOW + 72 * HOUR_MS - 1).caption).not.toBeNull();
   expect(getPublishedFrame(services, NOW + 72 * HOUR_MS).caption).toBeNull();
 });
 
-it('shows a still Story scene without Plus, also when the clock is set back', async () => {
+test('shows a still Story scene without Plus, also when the clock is set back', async () => {
   const services = buildServices({ now: NOW + 4 * DAY_MS });
   await updateWallpaperSettings({ style: 'realistic' });
   await publishWallpaper(services);
@@ -114,14 +114,14 @@ it('shows a still Story scene without Plus, also when the clock is set back', as
   expect(layers.map(({ source }) => source.type)).not.toContain('image');
 });
 
-it('clears the timeline after deleteAllData', async () => {
+test('clears the timeline after deleteAllData', async () => {
   const services = buildServices();
   await deleteAllData(buildDevice().services);
   await publishWallpaper(services);
   expect(services.wallpaper.clear).toHaveBeenCalledTimes(1);
 });
 
-it('has published by the time the system preview opens', async () => {
+test('has published by the time the system preview opens', async () => {
   const { wallpaper, clock } = buildServices();
   await updateWallpaperSettings({ isSet: false });
   wallpaper.openSystemPreview.mockImplementation(async () => {

@@ -32,7 +32,7 @@ function getEntry(instant: number, input: Partial<WidgetTimelineInput> = {}) {
 describe('an entry', () => {
   const forecast = buildForecast({ hours: { '14-17': RAIN } });
 
-  it('shows the place, conditions, verdict and day parts', () => {
+  test('shows the place, conditions, verdict and day parts', () => {
     expect(getEntry(NOW, { forecast })).toMatchObject({
       title: 'Vienna',
       verdictIconId: 'take',
@@ -47,32 +47,32 @@ describe('an entry', () => {
     });
   });
 
-  it('has one spoken description of all its content', () => {
+  test('has one spoken description of all its content', () => {
     expect(getEntry(NOW, { forecast }).spokenDescription).toBe(
       'Vienna, 18°, Clear. Take an umbrella. 70% chance, 14:00 to 18:00. Chance of rain: 0% in the morning, 70% in the afternoon.',
     );
   });
 
-  it('links to Today with the encoded place id', () => {
+  test('links to Today with the encoded place id', () => {
     const place = buildPlace({ id: 'a&b c' });
 
     expect(getEntry(NOW, { place }).deepLink).toBe('skysill://today?placeId=a%26b%20c');
   });
 
-  it('uses the temperature unit of the formatter', () => {
+  test('uses the temperature unit of the formatter', () => {
     const formatter = buildFormatter({ temperatureUnit: 'fahrenheit' });
 
     expect(getEntry(NOW, { formatter }).weather?.temperature).toBe('64°');
   });
 
-  it.each([
+  test.each([
     ['ar', true],
     ['de', false],
   ] as const)('in %s has isRightToLeft %s', (language, expected) => {
     expect(getEntry(NOW, { formatter: buildFormatter({ language }) }).isRightToLeft).toBe(expected);
   });
 
-  it('has the fields that the Kotlin parser is tested with', () => {
+  test('has the fields that the Kotlin parser is tested with', () => {
     const getFieldNames = (value: unknown) => new Set(JSON.stringify(value).match(/"\w+":/g));
 
     expect(getFieldNames(buildTimeline())).toEqual(getFieldNames(vectors));
@@ -80,26 +80,26 @@ describe('an entry', () => {
 });
 
 describe('with no further refresh', () => {
-  it('shows the temperature of the current hour', () => {
+  test('shows the temperature of the current hour', () => {
     const forecast = buildForecast({ hours: { 15: { temperature: 25 } } });
 
     expect(getEntry(getTestInstant('15:30'), { forecast }).weather?.temperature).toBe('25°');
   });
 
-  it('drops the umbrella once the rain has passed', () => {
+  test('drops the umbrella once the rain has passed', () => {
     const forecast = buildForecast({ hours: { 11: RAIN } });
 
     expect(getEntry(getTestInstant('12:00'), { forecast }).headline).toBe('No umbrella needed');
   });
 
-  it.each([
+  test.each([
     ['11:59', false],
     ['12:00', true],
   ])('at %s the morning has hasPassed %s', (time, expected) => {
     expect(getEntry(getTestInstant(time)).weather?.am.hasPassed).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['20:59', 0, 'No umbrella needed', 'Afternoon', '0%'],
     ['21:00', 0, 'Take an umbrella tomorrow', 'Fri PM', '70%'],
     ['23:59', 0, 'Take an umbrella tomorrow', 'Fri PM', '70%'],
@@ -114,7 +114,7 @@ describe('with no further refresh', () => {
     });
   });
 
-  it('marks the forecast stale 24 hours after it was fetched', () => {
+  test('marks the forecast stale 24 hours after it was fetched', () => {
     const fetchedAt = getTestInstant('08:52');
     const forecast = buildForecast({ now: fetchedAt });
 
@@ -122,14 +122,14 @@ describe('with no further refresh', () => {
     expect(getEntry(fetchedAt + DAY_MS + 1, { forecast }).weather?.staleLabel).toBe('Outdated');
   });
 
-  it('shows no weather after the forecast ends', () => {
+  test('shows no weather after the forecast ends', () => {
     expect(getEntry(getTestInstant('00:00', 7))).toMatchObject({
       weather: null,
       headline: 'Time to refresh',
     });
   });
 
-  it.each([
+  test.each([
     ['a whole-hour offset', [{ startsAt: 0, offsetSeconds: 7200 }]],
     ['a 45-minute offset', [{ startsAt: 0, offsetSeconds: 20_700 }]],
     [
@@ -165,13 +165,13 @@ describe('with no further refresh', () => {
 });
 
 describe('the timeline', () => {
-  it('starts no entry while nothing changes', () => {
+  test('starts no entry while nothing changes', () => {
     const { entries } = buildTimeline();
 
     expect(entries[1]?.startsAt).toBe(NOW + 3 * HOUR_MS);
   });
 
-  it.each([0, 3, 45, 63, 73, 95])('keeps white text at 4.5:1 under weather code %i', (code) => {
+  test.each([0, 3, 45, 63, 73, 95])('keeps white text at 4.5:1 under weather code %i', (code) => {
     const { entries } = buildTimeline({
       forecast: buildForecast({ hourly: { weatherCode: code } }),
     });
@@ -182,13 +182,13 @@ describe('the timeline', () => {
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it('asks for a place when there is none', () => {
+  test('asks for a place when there is none', () => {
     expect(buildTimeline({ place: null }).entries).toMatchObject([
       { title: 'Skysill', weather: null, headline: 'Add a place', deepLink: 'skysill://today' },
     ]);
   });
 
-  it('names the place that has no forecast', () => {
+  test('names the place that has no forecast', () => {
     expect(buildTimeline({ forecast: null }).entries).toMatchObject([
       { title: 'Vienna', weather: null, headline: 'No forecast yet' },
     ]);

@@ -11,7 +11,11 @@ import { describeCondition, getWeatherIconId } from '@/services/forecast/weather
 
 import type { WidgetContent, WidgetDayPart } from './widget-timeline';
 
-type DayPartsContent = { am: WidgetDayPart; pm: WidgetDayPart; spokenRain: string };
+interface DayPartsContent {
+  am: WidgetDayPart;
+  pm: WidgetDayPart;
+  spokenRain: string;
+}
 
 /** The tiles change a few times a day, and translating them for every entry is slow. */
 const getCachedDayParts = createCache<DayPartsContent>(50);

@@ -8,7 +8,7 @@ import { buildBandLayer } from './drifting-band';
 import type { RealisticContext } from './scenery';
 import { getSpriteSource } from './sprite-source';
 
-type Cumulus = {
+interface Cumulus {
   shape: string;
   width: number;
   /** The top edge: by default, clear of a top caption, and relative to the header crop (null: absent). */
@@ -17,7 +17,7 @@ type Cumulus = {
   phase: number;
   /** Drawn from this cloud cover upward. */
   minCover: number;
-};
+}
 
 /** Far to near. */
 // prettier-ignore

@@ -31,13 +31,13 @@ const SCENERY: Scenery = {
   },
 };
 
-type Options = {
+interface Options {
   level?: number;
   weather?: Partial<SceneWeather>;
   moon?: SceneConditions['moon'];
   composition?: SceneComposition;
   scenery?: Scenery;
-};
+}
 
 function buildPicture({
   level = 3,
@@ -66,7 +66,7 @@ function listLayerIds(options: Options) {
 }
 
 describe('sky', () => {
-  it.each([
+  test.each([
     [3, {}, '#cbdde8'],
     [1, {}, '#f3c896'],
     [-1, {}, '#425a7a'],
@@ -75,33 +75,33 @@ describe('sky', () => {
     expect(buildPicture({ level, weather }).palette['sky-horizon']).toBe(expected);
   });
 
-  it('has only the glare of the sun on a cloudless day', () => {
+  test('has only the glare of the sun on a cloudless day', () => {
     expect(listLayerIds({})).toEqual(['sky', 'sun-glare', 'day', 'shimmer-a', 'shimmer-b']);
   });
 
-  it('hides the stars and the moon on an overcast night', () => {
+  test('hides the stars and the moon on an overcast night', () => {
     const ids = listLayerIds({ level: -1, weather: { overcast: 1 } });
     expect(ids).toEqual(['sky', 'deck', 'night', 'shimmer-a', 'shimmer-b']);
   });
 
-  it('moves clouds behind the terrain', () => {
+  test('moves clouds behind the terrain', () => {
     const ids = listLayerIds({ weather: { cloudCover: 0.75 } });
     expect(ids.slice(-4)).toEqual(['cumulus-3', 'day', 'shimmer-a', 'shimmer-b']);
   });
 });
 
 describe('moon', () => {
-  it('shows its phase', () => {
+  test('shows its phase', () => {
     expect(findLayer('moon', { level: -1 })?.source).toMatchObject({ assetId: 'sky/moon-6' });
   });
 
-  it('is absent when new', () => {
+  test('is absent when new', () => {
     expect(
       findLayer('moon', { level: -1, moon: { phase: 0, isLitOnRight: true } }),
     ).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     [0.25, true, undefined],
     [0.75, false, undefined],
     [0.25, false, 180],
@@ -113,7 +113,7 @@ describe('moon', () => {
 });
 
 describe('weather', () => {
-  it.each([
+  test.each([
     [{ overcast: 1 }, undefined],
     [{ overcast: 1, rain: 0.5 }, 0.14],
     [{ overcast: 1, rain: 1 }, 0.28],
@@ -122,12 +122,12 @@ describe('weather', () => {
     expect(findLayer('shade', { weather })?.opacity).toBe(expected);
   });
 
-  it('slants rain in a gale', () => {
+  test('slants rain in a gale', () => {
     const layer = findLayer('rain-0', { weather: { ...RAIN, windSpeedKmh: 50 } });
     expect(layer?.source).toMatchObject({ assetId: 'sky/rain-0-slant-45' });
   });
 
-  it.each([
+  test.each([
     [3, ['fog-day']],
     [0, ['fog-night', 'fog-day']],
     [-1, ['fog-night']],
@@ -138,14 +138,14 @@ describe('weather', () => {
 });
 
 describe('water', () => {
-  it('fades its two ripple patterns in turn', () => {
+  test('fades its two ripple patterns in turn', () => {
     const phases = ['shimmer-a', 'shimmer-b'].map(
       (id) => findLayer(id, {})?.tracks.find(({ property }) => property === 'opacity')?.phase,
     );
     expect(phases).toEqual([0, 0.5]);
   });
 
-  it('has no shimmer in a dry scene', () => {
+  test('has no shimmer in a dry scene', () => {
     expect(findLayer('shimmer-a', { scenery: { ...SCENERY, shimmer: null } })).toBeUndefined();
   });
 });
@@ -153,11 +153,11 @@ describe('water', () => {
 describe('header', () => {
   const composition: SceneComposition = { type: 'header', isRtl: false };
 
-  it('keeps the terrain below the text', () => {
+  test('keeps the terrain below the text', () => {
     expect(buildPicture({ composition }).crop).toEqual([0, 330, 1440, 1480]);
   });
 
-  it('keeps white text at 4.5:1 over the lightest fog', () => {
+  test('keeps white text at 4.5:1 over the lightest fog', () => {
     const options = { composition, weather: { overcast: 1, fog: 1 } };
     const scrimColor = parseColor(getSlotColor(buildPicture(options).palette, 'sky-deep'));
     const backdrop = mixColors(
@@ -168,7 +168,7 @@ describe('header', () => {
     expect(getContrastRatio(WHITE, backdrop)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it('puts the moon opposite right-to-left text', () => {
+  test('puts the moon opposite right-to-left text', () => {
     const layer = findLayer('moon', { level: -1, composition: { type: 'header', isRtl: true } });
     expect(layer?.rect[0]).toBe(204);
   });

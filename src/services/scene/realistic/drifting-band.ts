@@ -3,7 +3,7 @@ import { createLinearTrack } from '../tracks';
 import { getDriftDurationMs } from '../weather-motion';
 import { getSpriteSource } from './sprite-source';
 
-export type DriftingBand = {
+export interface DriftingBand {
   id: string;
   spriteName: string;
   y: number;
@@ -12,7 +12,7 @@ export type DriftingBand = {
   /** Relative to the wind; nearer bands are faster. */
   speed: number;
   phase: number;
-};
+}
 
 /** A sprite that repeats across the canvas and drifts with the wind. */
 export function buildBandLayer(

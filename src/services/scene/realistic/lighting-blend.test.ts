@@ -12,7 +12,7 @@ function listLightings(level: number, weather?: Partial<SceneWeather>) {
   return listSteps(level, weather).map(({ lighting }) => lighting);
 }
 
-it.each([
+test.each([
   ['full day', 3, {}, ['day']],
   ['late afternoon', 2, {}, ['day', 'golden']],
   ['golden hour', 0.5, {}, ['golden']],
@@ -29,16 +29,16 @@ it.each([
   expect(listLightings(level, weather)).toEqual(expected);
 });
 
-it('mixes day and golden light equally halfway between them', () => {
+test('mixes day and golden light equally halfway between them', () => {
   expect(listSteps(2).map(({ opacity }) => opacity)).toEqual([1, 0.5]);
 });
 
-it('gives three images their weights when they are drawn in order', () => {
+test('gives three images their weights when they are drawn in order', () => {
   const steps = listBlendSteps({ day: 0.25, golden: 0.25, night: 0.5 });
   expect(steps.map(({ opacity }) => opacity)).toEqual([1, 0.5, 0.5]);
 });
 
-it('always draws the first image opaque', () => {
+test('always draws the first image opaque', () => {
   const weathers = fc.record({
     overcast: fc.constantFrom(0, 1),
     snowCover: fc.constantFrom(0, 0.6, 1),

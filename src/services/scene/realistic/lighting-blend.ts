@@ -6,7 +6,10 @@ import { TERRAIN_LIGHTINGS, type TerrainLighting } from './scenery';
 /** The share of each lighting in the picture. The shares add up to 1. */
 type LightingWeights = Partial<Record<TerrainLighting, number>>;
 
-type BlendStep = { lighting: TerrainLighting; opacity: number };
+interface BlendStep {
+  lighting: TerrainLighting;
+  opacity: number;
+}
 
 /** A lighting with a smaller share is not worth its bitmap. */
 const MIN_WEIGHT = 0.04;

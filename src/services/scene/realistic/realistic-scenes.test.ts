@@ -63,7 +63,7 @@ function listImagePaths(directory: string) {
 }
 
 describe.each(REALISTIC_SCENES)('$id', (scene) => {
-  it('names exactly the images of its directory and of the sky', () => {
+  test('names exactly the images of its directory and of the sky', () => {
     const assetIds = [
       `${scene.id}/thumbnail`,
       ...listImageSources(scene).map(({ assetId }) => assetId),
@@ -72,7 +72,7 @@ describe.each(REALISTIC_SCENES)('$id', (scene) => {
     expect(assetIds.map(getImagePath).sort()).toEqual(paths.sort());
   });
 
-  it('declares no image smaller than it decodes to', () => {
+  test('declares no image smaller than it decodes to', () => {
     const understatedSources = listImageSources(scene).filter(({ assetId, pixelSize }) => {
       const [width, height] = readPixelSize(assetId);
       return width * height > pixelSize[0] * pixelSize[1];
@@ -81,7 +81,7 @@ describe.each(REALISTIC_SCENES)('$id', (scene) => {
   });
 });
 
-it('keeps all scene images within 14 MB', () => {
+test('keeps all scene images within 14 MB', () => {
   const byteCount = listImagePaths('assets/scenes').reduce(
     (sum, path) => sum + statSync(path).size,
     0,

@@ -12,18 +12,26 @@ export const TERRAIN_LIGHTINGS = [
 ] as const;
 export type TerrainLighting = (typeof TERRAIN_LIGHTINGS)[number];
 
-export type SceneryRect = { x: number; y: number; width: number; height: number };
-export type SkyStop = { y: number; color: string };
+export interface SceneryRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+export interface SkyStop {
+  y: number;
+  color: string;
+}
 
 /** A scene.json. docs/developer/realistic-scenery.md is its reference. */
-export type Scenery = {
+export interface Scenery {
   terrain: SceneryRect;
   fog: SceneryRect;
   shimmer: SceneryRect | null;
   horizonY: number;
   skylineY: number;
   sky: Record<'day' | 'golden' | 'overcast' | 'night', readonly SkyStop[]>;
-};
+}
 
 /** The input of every Realistic layer builder. */
 export type RealisticContext = Omit<SceneConditions, 'character'> & {

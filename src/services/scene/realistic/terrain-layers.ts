@@ -23,7 +23,11 @@ const SNOW_TINT_SOURCE: GradientSource = {
   ],
 };
 
-type SceneryImage = { kind: keyof typeof RESOLUTIONS; name: string; rect: SceneryRect };
+interface SceneryImage {
+  kind: keyof typeof RESOLUTIONS;
+  name: string;
+  rect: SceneryRect;
+}
 
 function buildImageLayer(
   sceneId: string,

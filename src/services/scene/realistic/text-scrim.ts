@@ -19,7 +19,10 @@ import { FLASH_COLOR, FLASH_OPACITY, getShadeOpacity, SHADE_COLOR } from './weat
 /** `palette` holds the slots that `layers` draw with. */
 type TextScrim = CaptionScrim & { palette: Palette };
 
-type FogColors = { day: Rgb; night: Rgb };
+interface FogColors {
+  day: Rgb;
+  night: Rgb;
+}
 
 /** Up to this opacity a filter only makes the sky look richer. A lighter sky gets navy text instead. */
 const MAX_FILTER_OPACITY = 0.52;

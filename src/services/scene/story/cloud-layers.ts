@@ -6,7 +6,7 @@ import type { StoryContext } from './story-context';
 import type { Artwork } from './story-scene';
 import { createArtSource } from './svg-source';
 
-type Cloud = {
+interface Cloud {
   art: Artwork;
   width: number;
   /** The top edge: by default, clear of a top caption, and in the header crop, if shown there. */
@@ -16,7 +16,7 @@ type Cloud = {
   phase: number;
   /** Drawn from this cloud cover upward. */
   minCover: number;
-};
+}
 
 // prettier-ignore
 const CLOUDS: readonly Cloud[] = [

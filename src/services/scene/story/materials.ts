@@ -16,7 +16,12 @@ import type { Material } from './story-scene';
 const TONES = ['snow-shade', 'reflection', 'shadow', 'light', 'shade', 'dark', 'snow'] as const;
 type Tone = (typeof TONES)[number] | 'lit';
 
-export type MaterialSlot = { slot: string; material: Material; baseColor: Rgb; tone: Tone };
+export interface MaterialSlot {
+  slot: string;
+  material: Material;
+  baseColor: Rgb;
+  tone: Tone;
+}
 
 const SNOW_COLOR = parseColor('#f8fbff');
 const HIGHLIGHT_COLOR = parseColor('#fffbe0');

@@ -1,9 +1,13 @@
 import type { Point, Rect, Track } from '../scene-format';
 
 /** A compiled SVG file. `rect` is its viewBox. */
-export type Artwork = { svg: string; rect: Rect; slots: readonly string[] };
+export interface Artwork {
+  svg: string;
+  rect: Rect;
+  slots: readonly string[];
+}
 
-export type Material = {
+export interface Material {
   /** `#rrggbb`, as the lit side looks at noon from nearby. */
   color: string;
   /** From 0 (foreground) to 1 (horizon). Haze and fog increase with it. */
@@ -12,11 +16,11 @@ export type Material = {
   snow?: number;
   /** `water` mirrors the sky; `window` lights up after dusk; `glow` is invisible until then. */
   type?: 'water' | 'window' | 'glow';
-};
+}
 
 export type Visibility = 'dark' | 'daylight' | 'fair' | 'dry' | 'snow' | 'cold' | 'mildNight';
 
-export type ArtPlane = {
+export interface ArtPlane {
   type: 'art';
   id: string;
   art: Artwork;
@@ -30,26 +34,30 @@ export type ArtPlane = {
   swayDegrees?: number;
   tracks?: readonly Track[];
   visibleWhen?: Visibility;
-};
+}
 
 /** The shared fields of the planes that draw a lamp's soft light after dark. */
 export const LAMPLIGHT = { type: 'art', visibleWhen: 'dark', resolution: 0.25 } as const;
 
 /** A bank of fog centred on row `y`, drawn in fog and, thinly, in rain and snow. */
-export type FogPlane = { type: 'fog'; y: number; height: number };
+export interface FogPlane {
+  type: 'fog';
+  y: number;
+  height: number;
+}
 
 /** `main` is used on the wallpaper; `raised` in the header and above a bottom caption. */
-export type CharacterPlane = {
+export interface CharacterPlane {
   type: 'character';
   position: 'main' | 'raised';
   feet: Point;
   /** From the feet to the top of the head. */
   height: number;
-};
+}
 
 export type Plane = ArtPlane | FogPlane | CharacterPlane;
 
-export type StorySceneDefinition = {
+export interface StorySceneDefinition {
   id: string;
   /** The row at which the sky reaches its horizon colour. */
   horizonY: number;
@@ -61,4 +69,4 @@ export type StorySceneDefinition = {
   materials: Readonly<Record<string, Material>>;
   /** Back to front. */
   planes: readonly Plane[];
-};
+}
