@@ -4,7 +4,7 @@ import type { City } from './city';
 import { DAY_SECONDS, HOUR_SECONDS, listTimes, QUARTER_HOUR_SECONDS } from './time';
 import type { Sample, WeatherModel } from './weather-model';
 
-export interface Row {
+interface Row {
   city: City;
   getSample: WeatherModel;
   offsetSeconds: number;

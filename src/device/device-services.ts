@@ -8,7 +8,7 @@ import { deviceNetwork } from './network';
 import { deviceNotifications } from './notifications';
 import { DeviceTimePicker } from './time-picker';
 import { deviceTimeZone } from './time-zone';
-import { deviceWallpaperHost } from './wallpaper';
+import { deviceWallpaper } from './wallpaper';
 import { deviceWidget } from './widget';
 
 export const deviceServices: Services = {
@@ -18,7 +18,7 @@ export const deviceServices: Services = {
   location: deviceLocation,
   layoutDirection: deviceLayoutDirection,
   billing: deviceBilling,
-  wallpaper: deviceWallpaperHost,
+  wallpaper: deviceWallpaper,
   widget: deviceWidget,
   notifications: deviceNotifications,
   TimePicker: DeviceTimePicker,

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/durations';
-import type { TimeZone } from '@/services/clock/time-zone';
+import { DAY_MS, MINUTE_MS } from '@/constants/durations';
+import { getDeviceOffsetSeconds, type TimeZone } from '@/services/clock/time-zone';
 
 const RANGE_MS = 2 * DAY_MS;
 /** Every zone changes its offset on a quarter of an hour. */
@@ -10,7 +10,7 @@ export const deviceTimeZone: TimeZone = {
     const utcOffsets: { startsAt: number; offsetSeconds: number }[] = [];
     const firstInstant = Math.floor((now - RANGE_MS) / STEP_MS) * STEP_MS;
     for (let startsAt = firstInstant; startsAt <= now + RANGE_MS; startsAt += STEP_MS) {
-      const offsetSeconds = (-new Date(startsAt).getTimezoneOffset() * MINUTE_MS) / SECOND_MS;
+      const offsetSeconds = getDeviceOffsetSeconds(startsAt);
       if (offsetSeconds !== utcOffsets.at(-1)?.offsetSeconds) {
         utcOffsets.push({ startsAt, offsetSeconds });
       }

@@ -2,7 +2,7 @@ import { requireNativeModule } from 'expo';
 
 import type { WallpaperTimeline } from '@/services/scene/scene-format';
 
-import { deviceWallpaperHost } from './wallpaper';
+import { deviceWallpaper } from './wallpaper';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-asset', () => ({
@@ -31,7 +31,7 @@ test('publishes the timeline on Android with the URI of each image', async () =>
   const publish = jest.fn();
   jest.mocked(requireNativeModule).mockReturnValue({ publish });
 
-  if (deviceWallpaperHost.supportsLiveWallpaper) await deviceWallpaperHost.publish(timeline);
+  if (deviceWallpaper.supportsLiveWallpaper) await deviceWallpaper.publish(timeline);
 
   expect(publish).toHaveBeenCalledWith(JSON.stringify(timeline), { 'alpine-lake/day': 'image_7' });
 });

@@ -54,5 +54,5 @@ const stillWallpaperHost: StillWallpaperHost = {
   },
 };
 
-export const deviceWallpaperHost: WallpaperHost =
+export const deviceWallpaper: WallpaperHost =
   Platform.OS === 'android' ? liveWallpaperHost : stillWallpaperHost;

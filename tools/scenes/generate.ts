@@ -1,22 +1,13 @@
-/** Usage: npm run generate:scenes -- [--check] [directory...] */
+/** Usage: npm run generate:scenes -- [directory...] */
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 
 import { compileArtwork, listArtworkDirectories } from './compile-artwork';
 
-const { values, positionals } = parseArgs({
-  options: { check: { type: 'boolean' } },
-  allowPositionals: true,
-});
+const directoryNames = process.argv.slice(2);
 
-for (const directoryName of positionals.length > 0 ? positionals : listArtworkDirectories()) {
+for (const directoryName of directoryNames.length > 0 ? directoryNames : listArtworkDirectories()) {
   const { path, content } = compileArtwork(directoryName);
   if (existsSync(path) && readFileSync(path, 'utf8') === content) continue;
-  if (values.check) {
-    console.error(`${path} is out of date. Run \`npm run generate:scenes\`.`);
-    process.exitCode = 1;
-  } else {
-    writeFileSync(path, content);
-    console.log(`${path}: ${Math.round(content.length / 1000)} KB`);
-  }
+  writeFileSync(path, content);
+  console.log(`${path}: ${Math.round(content.length / 1000)} KB`);
 }

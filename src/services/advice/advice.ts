@@ -10,7 +10,7 @@ import { getSkySpoiler, type SkySpoiler } from './sky-spoiler';
 import { getTip, type Tip } from './tip';
 import { getUmbrellaAdvice, type UmbrellaAdvice } from './umbrella';
 
-/** Everything that Today shows, as data. Each part's module has the `describe` function that words it. */
+/** Everything that Today shows, as data. Each part's module has the `describe` function that turns it into text. */
 export interface Advice {
   umbrella: UmbrellaAdvice;
   cautions: Caution[];

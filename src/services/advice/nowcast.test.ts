@@ -20,7 +20,7 @@ const CASES: [name: string, options: ForecastOptions, sentence: string][] = [
   ['a missing step', { nowcastMm: [0, null] }, 'No 15-minute forecast right now'],
 ];
 
-test.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
+test.each(CASES)('at 09:10 describes %s', (_name, options, expected) => {
   expect(describeNowcast(buildAdvice('09:10', options).nowcast, buildFormatter())).toBe(expected);
 });
 

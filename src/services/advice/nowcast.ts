@@ -23,7 +23,7 @@ const MODERATE_RATE_MM_PER_HOUR = 2.5;
 
 export type NowcastLevel = 'unknown' | 'dry' | 'trace' | 'light' | 'moderate' | 'heavy';
 
-export interface NowcastBar extends NowcastStep {
+interface NowcastBar extends NowcastStep {
   level: NowcastLevel;
 }
 

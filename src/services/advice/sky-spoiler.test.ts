@@ -31,7 +31,7 @@ const CASES: [name: string, options: ForecastOptions, spoiler: string | null][] 
   ['a missing code between two wet hours', { hourly: RAIN, hours: { 11: { weatherCode: null } } }, null],
 ];
 
-test.each(CASES)('at 09:10 words %s', (_name, options, expected) => {
+test.each(CASES)('at 09:10 describes %s', (_name, options, expected) => {
   const { spoiler } = buildAdvice('09:10', options);
 
   expect(spoiler && describeSpoiler(spoiler, buildFormatter())).toBe(expected);

@@ -17,7 +17,7 @@ import type { UmbrellaAdvice } from './umbrella';
 
 const SPOILER_DURATION_MS = 6 * HOUR_MS;
 
-export type SpoilerKind = PrecipitationCategory | 'clearing';
+type SpoilerKind = PrecipitationCategory | 'clearing';
 type SpoilerWording = keyof typeof en.advice.spoiler;
 
 export interface SkySpoiler {

@@ -32,7 +32,7 @@ const CASES: Case[] = [
   ['no data', '09:00', { hourly: buildHour(null, null, null) }, 'No umbrella advice right now', 'unknown'],
 ];
 
-test.each(CASES)('headlines %s', (_name, time, options, expected) => {
+test.each(CASES)('has the headline for %s', (_name, time, options, expected) => {
   expect(describeHeadline(buildAdvice(time, options).umbrella, buildFormatter())).toBe(expected);
 });
 

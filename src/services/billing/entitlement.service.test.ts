@@ -43,7 +43,7 @@ describe('verifyEntitlement', () => {
     expect(await entitlementRepo.read()).toBe(record);
   });
 
-  test('notes the clock offline, so that setting it back revives no preview', async () => {
+  test('records the time while offline, so that setting the clock back does not reactivate the preview', async () => {
     await startPreview(buildServices({ startPreview: stubPurchase({ previewStartedAt: NOW }) }));
     await verifyEntitlement(buildServices({}, NOW + 73 * HOUR_MS));
     expect((await readEntitlement(NOW + HOUR_MS)).status).toBe('expired');
@@ -67,7 +67,7 @@ describe('verifyEntitlement', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
-  test('brings the preview-used flag back after deleteAllData', async () => {
+  test('restores the preview-used flag after deleteAllData', async () => {
     const services = buildServices({ verify: stubQuery({ previewStartedAt: NOW - 5 * DAY_MS }) });
     await verifyEntitlement(services);
     await deleteAllData(buildDevice().services);

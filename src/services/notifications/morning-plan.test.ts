@@ -80,7 +80,7 @@ test('rewrites the scheduled notification from a newer forecast', async () => {
 test.each([
   ['09:00', 1],
   ['09:01', 0],
-])('if none went out, a refresh at %s sends %d', async (time, expectedCount) => {
+])('if none was sent, a refresh at %s sends %d', async (time, expectedCount) => {
   expect((await syncAt(getTestInstant(time))).getSent()).toHaveLength(expectedCount);
 });
 

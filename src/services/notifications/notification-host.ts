@@ -1,6 +1,6 @@
 export const NOTIFICATION_CHANNELS = ['morning', 'alerts'] as const;
 
-export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 /** A finished notification. Its texts are plain text. */
 export interface AppNotification {

@@ -186,7 +186,7 @@ test('sends nothing that it cannot log', async () => {
   expect(device.getSent()).toEqual([]);
 });
 
-test('a damaged log entry does not take the valid ones with it', async () => {
+test('drops a damaged log entry and keeps the valid ones', async () => {
   await syncAt(getTestInstant('09:00'));
   const data = [{ id: 7 }, ...(await notificationLogRepo.read())];
   await AsyncStorage.setItem('skysill/notification-log', JSON.stringify({ version: 1, data }));

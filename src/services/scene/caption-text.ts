@@ -83,7 +83,7 @@ function isMinorChange({ kind, wording }: SkySpoiler, isFalling: boolean): boole
   return wording === 'rainTrace' || wording === 'snowTrace' || (kind === 'clearing' && !isFalling);
 }
 
-/** The most useful next thing: a change of weather, the umbrella, or else what to wear. */
+/** The most useful detail: a change of weather, the umbrella, or else what to wear. */
 function describeDetail(
   forecast: Forecast,
   { umbrella, outfit }: SceneAdvice,

@@ -18,7 +18,7 @@ import {
   type SunState,
 } from './sky-position';
 
-export interface CharacterState {
+interface CharacterState {
   outfit: Outfit;
   umbrella: 'open' | 'closed' | 'absent';
 }

@@ -11,7 +11,7 @@ export type Rect = readonly [x: number, y: number, width: number, height: number
 
 export const SCENE_RECT: Rect = [0, 0, SCENE_WIDTH, SCENE_HEIGHT];
 
-export interface GradientStop {
+interface GradientStop {
   offset: number;
   slot: string;
   opacity: number;

@@ -1,35 +1,10 @@
-import { type Rect, SCENE_WIDTH, type Size, type Track } from './scene-format';
-import { quantize } from './scene-math';
-import { createLinearTrack } from './tracks';
-
-/** Where a cloud's leading edge may come to in the header without touching the text. */
-export const HEADER_CLOUD_START_X = 860;
+import type { Rect, Size, Track } from './scene-format';
+import { createLinearTrack, createOscillatingTrack } from './tracks';
 
 /** The time to drift `distance` units. Clouds keep moving slowly in still air. */
 export function getDriftDurationMs(distance: number, speed: number, windSpeedKmh: number): number {
   const unitsPerSecond = speed * (5 + 0.8 * windSpeedKmh);
   return (1000 * distance) / unitsPerSecond;
-}
-
-/** In the header a cloud forms beside the text and drifts away from it. */
-export function getHeaderTracks(
-  cloud: { speed: number; phase: number },
-  isRtl: boolean,
-  windSpeedKmh: number,
-): Track[] {
-  const distance = SCENE_WIDTH - HEADER_CLOUD_START_X;
-  const drift = createLinearTrack('translateX', {
-    from: 0,
-    to: isRtl ? -distance : distance,
-    durationMs: getDriftDurationMs(distance, cloud.speed, windSpeedKmh),
-    phase: quantize(0.12 + (cloud.phase - 0.3) * 0.8, 100),
-  });
-  const keyframes = [
-    [0, 0],
-    [0.1, 1],
-    [1, 1],
-  ] as const;
-  return [drift, { ...drift, property: 'opacity', keyframes }];
 }
 
 /** Horizontal movement per unit of fall. Realistic has a rain sprite for each value. */
@@ -39,16 +14,37 @@ export function getSlant(windSpeedKmh: number): number {
 }
 
 /** Scrolls by one tile per loop, at `speed` units a second. */
-export function createScrollTrack(
-  property: Track['property'],
-  tileLength: number,
-  speed: number,
-): Track {
+function createScrollTrack(property: Track['property'], tileLength: number, speed: number): Track {
   return createLinearTrack(property, {
     from: 0,
     to: tileLength,
     durationMs: (1000 * tileLength) / speed,
   });
+}
+
+export function createRainTracks(tile: Size, fallSpeed: number, slant: number): Track[] {
+  return [
+    createScrollTrack('translateX', tile[0], slant * fallSpeed),
+    createScrollTrack('translateY', tile[1], fallSpeed),
+  ];
+}
+
+/** Flakes sway in still air, and are carried along in a wind. */
+export function createSnowTracks(
+  tile: Size,
+  fallSpeed: number,
+  windSpeedKmh: number,
+  sway: { distance: number; durationMs: number },
+): Track[] {
+  const sideways =
+    windSpeedKmh < 20
+      ? createOscillatingTrack('translateX', {
+          from: 0,
+          to: sway.distance,
+          durationMs: sway.durationMs,
+        })
+      : createScrollTrack('translateX', tile[0], 2.4 * getSlant(windSpeedKmh) * fallSpeed);
+  return [sideways, createScrollTrack('translateY', tile[1], fallSpeed)];
 }
 
 /** `crop`, extended by one tile toward where the particles come from. */

@@ -1,22 +1,14 @@
 import { parseColor } from '../color';
-import { type Layer, SCENE_WIDTH } from '../scene-format';
+import { buildDriftingCloudLayers, type DriftingCloud } from '../drifting-cloud';
+import type { Layer } from '../scene-format';
 import { DRIZZLE_STRENGTH, type SceneWeather } from '../scene-weather';
 import type { SunState } from '../sky-position';
-import { createLinearTrack } from '../tracks';
-import { getDriftDurationMs, getHeaderTracks, HEADER_CLOUD_START_X } from '../weather-motion';
 import { buildBandLayer } from './drifting-band';
 import type { RealisticContext } from './scenery';
 import { getSpriteSource } from './sprite-source';
 
-interface Cumulus {
+interface Cumulus extends DriftingCloud {
   shape: string;
-  width: number;
-  /** The top edge: by default, clear of a top caption, and relative to the header crop (null: absent). */
-  y: { open: number; aroundCaption: number; header: number | null };
-  speed: number;
-  phase: number;
-  /** Drawn from this cloud cover upward. */
-  minCover: number;
 }
 
 /** Far to near. */
@@ -52,31 +44,15 @@ function getCloudLighting({ level, isMorning }: SunState): CloudLighting {
 }
 
 function buildCumulusLayers(cumulus: Cumulus, index: number, context: RealisticContext): Layer[] {
-  const { composition, crop, sun, weather } = context;
-  if (weather.cloudCover < cumulus.minCover) return [];
+  const { composition, sun } = context;
   const source = getSpriteSource(`cumulus-${cumulus.shape}-${getCloudLighting(sun)}`);
   const width = composition.type === 'header' ? Math.round(0.75 * cumulus.width) : cumulus.width;
   const height = Math.round((width * source.pixelSize[1]) / source.pixelSize[0]);
-  const layer = { id: `cumulus-${index}`, source, opacity: 1 };
-
-  if (composition.type === 'header') {
-    if (cumulus.y.header === null) return [];
-    const { isRtl } = composition;
-    const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
-    const tracks = getHeaderTracks(cumulus, isRtl, weather.windSpeedKmh);
-    return [{ ...layer, rect: [x, crop[1] + cumulus.y.header, width, height], tracks }];
-  }
-
-  const y = composition.captionPosition === 'top' ? cumulus.y.aroundCaption : cumulus.y.open;
-  const distance = SCENE_WIDTH + width;
-  const durationMs = getDriftDurationMs(distance, cumulus.speed, weather.windSpeedKmh);
-  const drift = createLinearTrack('translateX', {
-    from: 0,
-    to: distance,
-    durationMs,
-    phase: cumulus.phase,
-  });
-  return [{ ...layer, rect: [-width, y, width, height], tracks: [drift] }];
+  return buildDriftingCloudLayers(
+    cumulus,
+    { id: `cumulus-${index}`, source, size: [width, height] },
+    context,
+  );
 }
 
 /** Cirrus low in the sky, and high in it where no text needs the room. */

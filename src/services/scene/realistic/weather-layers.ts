@@ -4,8 +4,7 @@ import { TOP_CAPTION_BAND } from '../scene';
 import { type GradientSource, type Layer, SCENE_RECT } from '../scene-format';
 import { interpolate, quantize } from '../scene-math';
 import { DRIZZLE_STRENGTH } from '../scene-weather';
-import { createOscillatingTrack } from '../tracks';
-import { createScrollTrack, getScrollRect, getSlant } from '../weather-motion';
+import { createRainTracks, createSnowTracks, getScrollRect, getSlant } from '../weather-motion';
 import { buildBandLayer } from './drifting-band';
 import { getDaylight } from './lighting-blend';
 import type { RealisticContext } from './scenery';
@@ -117,10 +116,7 @@ function buildRainLayers({ sun, weather, crop }: RealisticContext): Layer[] {
       rect: getScrollRect(crop, tile),
       tile,
       opacity: quantize(opacity, 10),
-      tracks: [
-        createScrollTrack('translateX', tile[0], slant * fallSpeed),
-        createScrollTrack('translateY', tile[1], fallSpeed),
-      ],
+      tracks: createRainTracks(tile, fallSpeed, slant),
     };
   });
 }
@@ -132,22 +128,14 @@ function buildSnowLayers({ sun, weather, crop, composition }: RealisticContext):
     composition.type === 'header' ? 0.6 : interpolate(0.6, 1, getDaylight(sun, weather));
   return DEPTHS.map(({ tile, speed }, index) => {
     const fallSpeed = speed * (80 + 90 * snow);
-    // Flakes sway in still air, and are carried along in a wind.
-    const sideways =
-      windSpeedKmh < 20
-        ? createOscillatingTrack('translateX', {
-            from: 0,
-            to: 60 * speed,
-            durationMs: 6100 + 1700 * index,
-          })
-        : createScrollTrack('translateX', tile[0], 2.4 * getSlant(windSpeedKmh) * fallSpeed);
+    const sway = { distance: 60 * speed, durationMs: 6100 + 1700 * index };
     return {
       id: `snow-${index}`,
       source: getSpriteSource(`snow-${index}`),
       rect: getScrollRect(crop, tile),
       tile,
       opacity: quantize(visibility * (0.6 + 0.4 * snow), 10),
-      tracks: [sideways, createScrollTrack('translateY', tile[1], fallSpeed)],
+      tracks: createSnowTracks(tile, fallSpeed, windSpeedKmh, sway),
     };
   });
 }

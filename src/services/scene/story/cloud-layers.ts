@@ -1,21 +1,14 @@
-import { type Layer, SCENE_WIDTH } from '../scene-format';
+import { buildDriftingCloudLayers, type DriftingCloud } from '../drifting-cloud';
+import type { Layer } from '../scene-format';
 import { createLinearTrack } from '../tracks';
-import { getDriftDurationMs, getHeaderTracks, HEADER_CLOUD_START_X } from '../weather-motion';
+import { getDriftDurationMs } from '../weather-motion';
 import { art } from './generated/common';
 import type { StoryContext } from './story-context';
 import type { Artwork } from './story-scene';
 import { createArtSource } from './svg-source';
 
-interface Cloud {
+interface Cloud extends DriftingCloud {
   art: Artwork;
-  width: number;
-  /** The top edge: by default, clear of a top caption, and in the header crop, if shown there. */
-  y: { open: number; aroundCaption: number; header: number | null };
-  /** Relative to the wind; nearer clouds are faster. */
-  speed: number;
-  phase: number;
-  /** Drawn from this cloud cover upward. */
-  minCover: number;
 }
 
 // prettier-ignore
@@ -36,33 +29,17 @@ const DECKS = [
   { art: art.deckFar, y: { full: 820, header: 520 }, speed: 0.4, phase: 0.1 },
 ];
 
-function buildCloudLayer(cloud: Cloud, index: number, context: StoryContext): Layer[] {
-  const { composition, crop, weather } = context;
-  const { width, phase } = cloud;
-  const height = Math.round((width * cloud.art.rect[3]) / cloud.art.rect[2]);
-  const layer = { id: `cloud-${index}`, source: createArtSource(cloud.art), opacity: 1 };
-
-  if (composition.type === 'header') {
-    if (cloud.y.header === null) return [];
-    const { isRtl } = composition;
-    const x = isRtl ? SCENE_WIDTH - HEADER_CLOUD_START_X - width : HEADER_CLOUD_START_X;
-    const tracks = getHeaderTracks(cloud, isRtl, weather.windSpeedKmh);
-    return [{ ...layer, rect: [x, crop[1] + cloud.y.header, width, height], tracks }];
-  }
-
-  const y = composition.captionPosition === 'top' ? cloud.y.aroundCaption : cloud.y.open;
-  const distance = SCENE_WIDTH + width;
-  const durationMs = getDriftDurationMs(distance, cloud.speed, weather.windSpeedKmh);
-  const drift = createLinearTrack('translateX', { from: 0, to: distance, durationMs, phase });
-  return [{ ...layer, rect: [-width, y, width, height], tracks: [drift] }];
-}
-
 export function buildCloudLayers(context: StoryContext): Layer[] {
-  const { cloudCover, overcast } = context.weather;
-  if (overcast > 0) return [];
-  return CLOUDS.flatMap((cloud, index) =>
-    cloudCover >= cloud.minCover ? buildCloudLayer(cloud, index, context) : [],
-  );
+  if (context.weather.overcast > 0) return [];
+  return CLOUDS.flatMap((cloud, index) => {
+    const height = Math.round((cloud.width * cloud.art.rect[3]) / cloud.art.rect[2]);
+    const source = createArtSource(cloud.art);
+    return buildDriftingCloudLayers(
+      cloud,
+      { id: `cloud-${index}`, source, size: [cloud.width, height] },
+      context,
+    );
+  });
 }
 
 export function buildDeckLayers({ weather, crop, composition }: StoryContext): Layer[] {

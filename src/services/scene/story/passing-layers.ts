@@ -1,4 +1,4 @@
-/** Small things that cross the picture now and then. */
+/** Small layers that cross the picture now and then. */
 import type { Keyframe, Layer, Track, TrackProperty } from '../scene-format';
 import { NIGHT_LEVEL } from '../sky-position';
 import { createLinearTrack } from '../tracks';

@@ -5,8 +5,7 @@ import type { SceneComposition } from '../scene';
 import type { Layer, Size, SvgSource } from '../scene-format';
 import { quantize } from '../scene-math';
 import { DRIZZLE_STRENGTH } from '../scene-weather';
-import { createOscillatingTrack } from '../tracks';
-import { createScrollTrack, getScrollRect, getSlant } from '../weather-motion';
+import { createRainTracks, createSnowTracks, getScrollRect, getSlant } from '../weather-motion';
 import type { StoryContext } from './story-context';
 import { createSvgSource } from './svg-source';
 
@@ -83,10 +82,7 @@ function buildRainLayer(
     rect: getScrollRect(crop, tile),
     tile,
     opacity: getOpacity(depth.opacity, composition),
-    tracks: [
-      createScrollTrack('translateX', tile[0], slant * speed),
-      createScrollTrack('translateY', tile[1], speed),
-    ],
+    tracks: createRainTracks(tile, speed, slant),
   };
 }
 
@@ -104,15 +100,7 @@ function buildSnowLayer(
       diameter,
       'snowflake',
     );
-  // Flakes sway in still air, and are carried along in a wind.
-  const sideways =
-    weather.windSpeedKmh < 20
-      ? createOscillatingTrack('translateX', {
-          from: 0,
-          to: 2 * SNOW_SWAY * size,
-          durationMs: 5200 + 1300 * index,
-        })
-      : createScrollTrack('translateX', tile[0], 2.4 * getSlant(weather.windSpeedKmh) * speed);
+  const sway = { distance: 2 * SNOW_SWAY * size, durationMs: 5200 + 1300 * index };
   return {
     id: `snow-${index}`,
     source: getTileSource(
@@ -123,7 +111,7 @@ function buildSnowLayer(
     rect: getScrollRect(crop, tile),
     tile,
     opacity: getOpacity(depth.opacity + 0.35, composition),
-    tracks: [sideways, createScrollTrack('translateY', tile[1], speed)],
+    tracks: createSnowTracks(tile, speed, weather.windSpeedKmh, sway),
   };
 }
 

@@ -18,7 +18,7 @@ export interface Material {
   type?: 'water' | 'window' | 'glow';
 }
 
-export type Visibility = 'dark' | 'daylight' | 'fair' | 'dry' | 'snow' | 'cold' | 'mildNight';
+type Visibility = 'dark' | 'daylight' | 'fair' | 'dry' | 'snow' | 'cold' | 'mildNight';
 
 export interface ArtPlane {
   type: 'art';
@@ -55,7 +55,7 @@ export interface CharacterPlane {
   height: number;
 }
 
-export type Plane = ArtPlane | FogPlane | CharacterPlane;
+type Plane = ArtPlane | FogPlane | CharacterPlane;
 
 export interface StorySceneDefinition {
   id: string;
