@@ -48,7 +48,7 @@ export function HomeScreen({ onClose }: { onClose: () => void }): ReactElement {
   const timeline = isWallpaperActive ? wallpaperTimeline : null;
   const hasTopCaption = timeline?.captionStyles[0]?.position === 'top';
   return (
-    <View testID="home-screen" style={styles.screen}>
+    <View testID="home-screen" dir="ltr" style={styles.screen}>
       {timeline && <Wallpaper timeline={timeline} now={now} />}
       <View style={[styles.widgets, hasTopCaption && styles.belowCaption]}>
         {entry && <WidgetPreview entry={entry} size="medium" />}
@@ -64,7 +64,7 @@ export function HomeScreen({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: '#3a4b63', direction: 'ltr' },
+  screen: { flex: 1, backgroundColor: '#3a4b63' },
   widgets: { flex: 1, gap: 14, paddingHorizontal: 26, paddingTop: 48 },
   belowCaption: { justifyContent: 'flex-end', paddingBottom: 14 },
   note: { color: '#ffffff', fontSize: 14 },

@@ -1,6 +1,7 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { LayoutDirection } from 'uniwind';
 
 import { useDevStore } from '../dev-store';
 import { ClockSection, LocationSection, NetworkSection } from './device-sections';
@@ -27,16 +28,18 @@ export function DeveloperPanel(): ReactElement {
         </Pressable>
       )}
       <Modal visible={isOpen} onRequestClose={closePanel}>
-        <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-          <PanelButton label="Close" onPress={closePanel} />
-          <ClockSection />
-          <RefreshSection />
-          <NetworkSection />
-          <LocationSection />
-          <BillingSection />
-          <WallpaperSection />
-          <NotificationSection onTap={closePanel} />
-        </ScrollView>
+        <LayoutDirection rtl={false}>
+          <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+            <PanelButton label="Close" onPress={closePanel} />
+            <ClockSection />
+            <RefreshSection />
+            <NetworkSection />
+            <LocationSection />
+            <BillingSection />
+            <WallpaperSection />
+            <NotificationSection onTap={closePanel} />
+          </ScrollView>
+        </LayoutDirection>
       </Modal>
     </>
   );
@@ -53,6 +56,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 8,
     backgroundColor: '#0b111966',
   },
-  panel: { backgroundColor: '#0b1119', direction: 'ltr' },
+  panel: { backgroundColor: '#0b1119' },
   content: { gap: 20, padding: 16, paddingTop: 56 },
 });

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { swipeSideways } from '../support/gestures';
 
 const ARABIC_TEXT = /^[^A-Za-z]*\p{Script=Arabic}[^A-Za-z]*$/u;
 
@@ -24,4 +25,12 @@ test('check 11: Arabic mirrors the layout and translates the labels', async ({ a
   expect(await getLeftEdge(page.getByTestId('am-rain'))).toBeGreaterThan(
     await getLeftEdge(page.getByTestId('pm-rain')),
   );
+});
+
+test('in Arabic a swipe to the right deletes a place', async ({ app, page }) => {
+  await app.open({ places: ['Seoul', 'Tokyo'], settings: { language: 'ar' }, path: '/places' });
+
+  await swipeSideways(page, page.getByTestId('place-row').last(), 'right');
+
+  await expect(page.getByTestId('place-row')).toHaveCount(1);
 });

@@ -17,7 +17,8 @@ function DeleteBackground(): ReactElement {
   return (
     <View
       aria-hidden
-      className="w-full flex-row items-center justify-end gap-2 rounded-2xl bg-destructive px-5"
+      testID="delete-background"
+      className="w-full flex-row items-center justify-end gap-2 rounded-xl bg-destructive px-5"
     >
       <Text variant="heading" className="text-primary-foreground">
         {t('places.delete')}
