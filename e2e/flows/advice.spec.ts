@@ -31,3 +31,10 @@ test('check 5: a clear sky with rain in two hours gives rain from that hour', as
 
   await expect(page.getByTestId('sky-spoiler')).toContainText('Rain from about 11:00');
 });
+
+test('the card names the end of the rain once', async ({ app, page }) => {
+  await app.open({ places: ['Osaka'], time: '09:10' });
+
+  await expect(page.getByTestId('umbrella-reason')).toHaveText('Raining now, dry from about 11:00');
+  await expect(page.getByTestId('sky-spoiler')).toHaveCount(0);
+});

@@ -8,6 +8,7 @@ const VERDICT_CASES = [
   { name: 'none', places: ['Lisbon'], time: '14:20' },
   { name: 'raining', places: ['New York'], time: '14:20' },
   { name: 'thunder', places: ['Singapore'], time: '17:10' },
+  { name: 'last-hours', places: ['Seoul'], time: '19:10' },
   { name: 'snow', places: ['Sapporo'], time: '11:00' },
   { name: 'tomorrow', places: ['Paris'], time: '23:30' },
 ];

@@ -14,11 +14,13 @@ const ICONS = { offline: WifiOff, server: CloudAlert, stale: ClockAlert, offline
 
 interface ForecastBannerProps {
   state: ForecastState;
+  hasAction?: boolean;
   className?: string;
 }
 
 /** Says that the displayed forecast is a cached one, and how old it is. Empty when all is well. */
-export function ForecastBanner({ state, className }: ForecastBannerProps): ReactElement | null {
+export function ForecastBanner(props: ForecastBannerProps): ReactElement | null {
+  const { state, hasAction = true, className } = props;
   const formatter = useFormatter();
   const now = useNow();
   const { forecast, failure, isRefreshing, refresh } = state;
@@ -27,6 +29,7 @@ export function ForecastBanner({ state, className }: ForecastBannerProps): React
   const staleStatus = failure === 'offline' ? 'offlineStale' : 'stale';
   const status = isStale(forecast, now) ? staleStatus : failure;
   if (!status) return null;
+  const action = { label: formatter.t('forecast.refresh'), onPress: refresh, isBusy: isRefreshing };
   return (
     <Banner
       testID={failure ? 'offline-banner' : 'stale-banner'}
@@ -34,7 +37,7 @@ export function ForecastBanner({ state, className }: ForecastBannerProps): React
       icon={ICONS[status]}
       title={formatter.t(`forecast.banner.${status}`)}
       description={describeUpdateTime(forecast, now, formatter)}
-      action={{ label: formatter.t('forecast.refresh'), onPress: refresh, isBusy: isRefreshing }}
+      action={hasAction ? action : undefined}
     />
   );
 }

@@ -11,11 +11,12 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import type { Formatter } from '@/lib/formatter';
 import type { Advice } from '@/services/advice/advice';
 import { describeCaution } from '@/services/advice/cautions';
 import { describeOutfit } from '@/services/advice/outfit';
 import type { RainChanceBar } from '@/services/advice/rain-chance-bars';
-import { describeSpoiler } from '@/services/advice/sky-spoiler';
+import { describeSpoiler, repeatsReason } from '@/services/advice/sky-spoiler';
 import type { UmbrellaAdvice } from '@/services/advice/umbrella';
 import { describeHeadline, getVerdictIconId } from '@/services/advice/umbrella-headline';
 import { describeReason } from '@/services/advice/umbrella-reason';
@@ -27,10 +28,13 @@ import { VerdictBadge } from './verdict-badge';
 const BAR_TONES = { take: 'strong', maybe: 'weak', none: 'dry', unknown: 'unknown' } as const;
 /** The height of an hour that calls for an umbrella but has no probability. */
 const UNQUANTIFIED_PERCENT = 50;
+/** With fewer hours left, the nowcast's chart shows the same time in more detail. */
+const MIN_BAR_COUNT = 3;
 
-function toBar({ time, probability, level }: RainChanceBar): Bar {
+function toBar({ time, probability, level }: RainChanceBar, formatter: Formatter): Bar {
   const percent = probability ?? (level === 'take' ? UNQUANTIFIED_PERCENT : 0);
-  return { time, fraction: percent / 100, tone: BAR_TONES[level] };
+  const label = level === 'none' ? undefined : formatter.formatPercent(probability);
+  return { time, fraction: percent / 100, tone: BAR_TONES[level], label };
 }
 
 function AdviceLine(props: { icon: ReactNode; text: string; testID: string }): ReactElement {
@@ -65,7 +69,9 @@ interface AdviceCardProps {
 }
 
 export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps): ReactElement {
-  const { umbrella, rainChanceBars, cautions, outfit, spoiler } = advice;
+  const { umbrella, rainChanceBars, cautions, outfit } = advice;
+  const spoiler =
+    advice.spoiler && !repeatsReason(advice.spoiler, umbrella) ? advice.spoiler : null;
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const [isExplaining, setIsExplaining] = useState(false);
@@ -102,9 +108,9 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
           )}
         </View>
         {isLargeText && <VerdictText umbrella={umbrella} />}
-        {hasVerdict && (
+        {hasVerdict && rainChanceBars.length >= MIN_BAR_COUNT && (
           <BarChart
-            bars={rainChanceBars.map(toBar)}
+            bars={rainChanceBars.map((bar) => toBar(bar, formatter))}
             maxHeight={42}
             endsAt={umbrella.window.endsAt}
             formatLabel={formatHour}

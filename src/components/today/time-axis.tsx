@@ -5,6 +5,9 @@ import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 
 const TARGET_SEGMENT_COUNT = 4.2;
+/** A time such as "11:30 AM" needs twice the room. */
+const LONG_LABEL_SEGMENT_COUNT = 2;
+const MAX_SHORT_LABEL_LENGTH = 6;
 /** A label nearer to an end than this fraction of the axis would collide with the label there. */
 const MIN_END_DISTANCE = 0.21;
 
@@ -27,7 +30,9 @@ interface TimeAxisProps {
 /** Labels a row of equal bars. Each label is centred on the edge at which its time begins. */
 export function TimeAxis({ times, endsAt, formatLabel }: TimeAxisProps): ReactElement {
   const { t } = useFormatter();
-  const step = Math.max(1, Math.round(times.length / TARGET_SEGMENT_COUNT));
+  const hasLongLabels = formatLabel(endsAt).length > MAX_SHORT_LABEL_LENGTH;
+  const segmentCount = hasLongLabels ? LONG_LABEL_SEGMENT_COUNT : TARGET_SEGMENT_COUNT;
+  const step = Math.max(1, Math.round(times.length / segmentCount));
   const ticks = times
     .map((time, index) => ({ time, index, fraction: index / times.length }))
     .filter(

@@ -27,15 +27,18 @@ export function TodayCards({ forecast, state }: TodayCardsProps): ReactElement {
   const formatter = useFormatter();
   const now = useNow();
   const advice = useMemo(() => getAdvice(forecast, now), [forecast, now]);
+  const hasVerdict = advice.umbrella.verdict !== null;
+  const hasRunOut = advice.umbrella.rows.length === 0;
   return (
     <>
-      <ForecastBanner state={state} />
+      {/* Without a verdict, the advice card has the Refresh button. */}
+      <ForecastBanner state={state} hasAction={hasVerdict} />
       <AdviceCard advice={advice} isRefreshing={state.isRefreshing} onRefresh={state.refresh} />
-      <DayTileRow tiles={advice.tiles} />
-      <MorningOffer />
-      <NowcastCard nowcast={advice.nowcast} />
+      {!hasRunOut && <DayTileRow tiles={advice.tiles} />}
+      {!hasRunOut && <NowcastCard nowcast={advice.nowcast} />}
       {advice.airQuality && <AirQualityCard airQuality={advice.airQuality} />}
       {advice.tip && <TipCard tip={advice.tip} />}
+      {hasVerdict && <MorningOffer />}
       <View className="px-4 pt-2">
         {!state.failure && (
           <Text variant="caption" className="text-center">

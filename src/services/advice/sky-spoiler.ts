@@ -114,6 +114,15 @@ export function getSkySpoiler(forecast: Forecast, umbrella: UmbrellaAdvice): Sky
   return { kind, startsAt, wording: getWording(change, umbrella), utcOffsets: forecast.utcOffsets };
 }
 
+/** True if `spoiler` only names the end of the current rain, which the umbrella reason names too. */
+export function repeatsReason(spoiler: SkySpoiler, umbrella: UmbrellaAdvice): boolean {
+  return (
+    (spoiler.wording === 'dryCloud' || spoiler.wording === 'break') &&
+    umbrella.fallingCode !== null &&
+    umbrella.spells[0]?.endsAt === spoiler.startsAt
+  );
+}
+
 /** "Rain from about 15:00" */
 export function describeSpoiler(spoiler: SkySpoiler, formatter: Formatter): string {
   const time = formatter.formatHour(spoiler.startsAt, spoiler.utcOffsets);
