@@ -7,6 +7,7 @@ import { ProviderCredit } from '@/components/layout/provider-credit';
 import { ScenePicture } from '@/components/layout/scene-picture';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Forecast } from '@/services/forecast/forecast';
 import { buildForecastList, type ForecastListItem } from '@/services/forecast/forecast-list';
@@ -16,11 +17,25 @@ import { ForecastListRow } from './forecast-list-row';
 
 const SECTIONS = ['hours', 'days'] as const;
 
+/** The heading, column labels and seven closed rows at the default font size. */
+const WEEK_HEIGHT = 470;
+
 type Section = (typeof SECTIONS)[number];
 
-/** The week is shorter than a tall screen, so it counts as current while any day is in view. */
-function getVisibleSection(visibleItems: ForecastListItem[]): Section {
-  return visibleItems.some((item) => item.kind === 'day') ? 'days' : 'hours';
+/**
+ * Fills the list's height below the week, so that the week can scroll to the top. It belongs to the
+ * last item, because `scrollToIndex` never scrolls into a `ListFooterComponent`.
+ */
+function WeekFooter({ listHeight }: { listHeight: number }): ReactElement {
+  const { t } = useFormatter();
+  return (
+    <View className="px-6 pt-3" style={{ minHeight: Math.max(0, listHeight - WEEK_HEIGHT) }}>
+      <Text variant="caption" className="text-center">
+        {t('forecast.dayHint')}
+      </Text>
+      <ProviderCredit />
+    </View>
+  );
 }
 
 interface ForecastListProps {
@@ -40,11 +55,18 @@ export function ForecastList({
   const listRef = useRef<FlashListRef<ForecastListItem>>(null);
   const [section, setSection] = useState<Section>('hours');
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
+  const [listHeight, setListHeight] = useState(0);
 
   function scrollToSection(target: Section): void {
     setSection(target);
     const index = target === 'hours' ? 0 : items.findIndex((item) => item.kind === 'weekHeader');
     void listRef.current?.scrollToIndex({ index });
+  }
+
+  /** The week counts as current while any day is in view. */
+  function updateSection(): void {
+    const endIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0;
+    setSection(items[endIndex]?.kind === 'day' ? 'days' : 'hours');
   }
 
   if (items.length === 0) {
@@ -79,17 +101,18 @@ export function ForecastList({
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setSection(getVisibleSection(viewableItems.map(({ item }) => item)))
-        }
-        ListFooterComponent={ProviderCredit}
-        renderItem={({ item }) => (
-          <ForecastListRow
-            item={item}
-            forecast={forecast}
-            isExpanded={item.key === expandedKey}
-            onToggle={() => setExpandedKey(item.key === expandedKey ? null : item.key)}
-          />
+        onViewableItemsChanged={updateSection}
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+        renderItem={({ item, index }) => (
+          <>
+            <ForecastListRow
+              item={item}
+              forecast={forecast}
+              isExpanded={item.key === expandedKey}
+              onToggle={() => setExpandedKey(item.key === expandedKey ? null : item.key)}
+            />
+            {index === items.length - 1 && <WeekFooter listHeight={listHeight} />}
+          </>
         )}
       />
     </>

@@ -60,11 +60,12 @@ export function ForecastScreen({ place }: { place: Place }): ReactElement {
     );
   }
 
+  // After a failure the banner gives the update time.
+  const subtitle = failure
+    ? placeName
+    : `${placeName} · ${describeUpdateTime(forecast, now, formatter)}`;
   return (
-    <Screen
-      title={title}
-      subtitle={`${placeName} · ${describeUpdateTime(forecast, now, formatter)}`}
-    >
+    <Screen title={title} subtitle={subtitle}>
       <ForecastBanner state={state} className="mx-3 mb-2" />
       <ForecastList
         key={place.id}

@@ -13,6 +13,17 @@ test('lists 48 hours from the one that contains now', () => {
   expect(hours[0]?.row.time).toBe(getTestInstant('14:00'));
 });
 
+test('shows the current conditions in the hour that contains now', () => {
+  const drizzleNow = buildForecast({ current: { temperature: 15, weatherCode: 51 } });
+
+  const items = buildForecastList(drizzleNow, getTestInstant('09:10'));
+
+  expect(items.slice(1, 3)).toMatchObject([
+    { row: { temperature: 15, weatherCode: 51 } },
+    { row: { temperature: 18, weatherCode: 0 } },
+  ]);
+});
+
 test('divides the hours by local date', () => {
   const items = buildForecastList(forecast, getTestInstant('23:10'));
 

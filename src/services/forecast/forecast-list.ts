@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/constants/durations';
 import { getLocalDate } from '@/lib/local-time';
 
 import type { DailyRow, Forecast, HourlyRow } from './forecast';
-import { getHourlyRows } from './forecast-rows';
+import { getConditionsAt, getHourlyRows } from './forecast-rows';
 
 const HOUR_COUNT = 48;
 const DAY_COUNT = 7;
@@ -19,7 +19,12 @@ export type ForecastListItem =
   | { kind: 'day'; key: string; row: DailyRow; isLast: boolean; weekRange: TemperatureRange };
 
 function buildHourItems(forecast: Forecast, now: number): ForecastListItem[] {
-  const rows = getHourlyRows(forecast, now, now + HOUR_COUNT * HOUR_MS).slice(0, HOUR_COUNT);
+  // The row that contains `now` takes the current conditions, so that it agrees with Today.
+  const rows = getHourlyRows(forecast, now, now + HOUR_COUNT * HOUR_MS)
+    .slice(0, HOUR_COUNT)
+    .map((row) =>
+      row.time <= now ? { ...row, ...getConditionsAt(forecast, now), time: row.time } : row,
+    );
   const dates = rows.map((row) => getLocalDate(row.time, forecast.utcOffsets));
   return rows.flatMap((row, index): ForecastListItem[] => {
     const date = getLocalDate(row.time, forecast.utcOffsets);

@@ -10,6 +10,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}: {{condition}}، {{temperature}}، احتمال المطر {{chance}}، الرياح {{wind}}',
   dayLabel:
     '{{date}}. صباحًا: {{amCondition}}، احتمال المطر {{amChance}}. بعد الظهر: {{pmCondition}}، احتمال المطر {{pmChance}}. الصغرى {{low}}، العظمى {{high}}.',
+  dayHint: 'اضغط على يوم لعرض الشروق والغروب والأشعة فوق البنفسجية والرياح.',
   details: {
     daylight: 'ضوء النهار',
     sunrise: 'الشروق',

@@ -10,6 +10,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}: {{condition}}, {{temperature}}, {{chance}} Regenrisiko, Wind {{wind}}',
   dayLabel:
     '{{date}}. Vormittag: {{amCondition}}, {{amChance}} Regenrisiko. Nachmittag: {{pmCondition}}, {{pmChance}} Regenrisiko. Tiefstwert {{low}}, Höchstwert {{high}}.',
+  dayHint: 'Tippe auf einen Tag für Sonnenzeiten, UV und Wind.',
   details: {
     daylight: 'Tageslicht',
     sunrise: 'Aufgang',

@@ -8,6 +8,7 @@ export const forecast = {
   hourLabel: '{{time}}: {{condition}}, {{temperature}}, {{chance}} chance of rain, wind {{wind}}',
   dayLabel:
     '{{date}}. Morning: {{amCondition}}, {{amChance}} chance of rain. Afternoon: {{pmCondition}}, {{pmChance}} chance of rain. Low {{low}}, high {{high}}.',
+  dayHint: 'Tap a day for sunrise, sunset, UV and wind.',
   details: {
     daylight: 'Daylight',
     sunrise: 'Sunrise',

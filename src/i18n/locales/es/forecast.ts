@@ -17,6 +17,7 @@ export const forecast: Translation<'forecast'> = {
     '{{time}}: {{condition}}, {{temperature}}, {{chance}} de probabilidad de lluvia, viento de {{wind}}',
   dayLabel:
     '{{date}}. Por la mañana: {{amCondition}}, {{amChance}} de probabilidad de lluvia. Por la tarde: {{pmCondition}}, {{pmChance}} de probabilidad de lluvia. Mínima de {{low}}, máxima de {{high}}.',
+  dayHint: 'Toca un día para ver amanecer, atardecer, UV y viento.',
   details: {
     daylight: 'Luz del día',
     sunrise: 'Amanecer',

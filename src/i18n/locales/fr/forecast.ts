@@ -17,6 +17,7 @@ export const forecast: Translation<'forecast'> = {
     '{{time}}\u00a0: {{condition}}, {{temperature}}, {{chance}} de risque de pluie, vent à {{wind}}',
   dayLabel:
     '{{date}}. Matin\u00a0: {{amCondition}}, {{amChance}} de risque de pluie. Après-midi\u00a0: {{pmCondition}}, {{pmChance}} de risque de pluie. Minimale {{low}}, maximale {{high}}.',
+  dayHint: 'Touchez un jour pour le lever et le coucher du soleil, les UV et le vent.',
   details: {
     daylight: 'Durée du jour',
     sunrise: 'Lever du soleil',

@@ -16,6 +16,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}: {{condition}}, {{temperature}}, peluang hujan {{chance}}, angin {{wind}}',
   dayLabel:
     '{{date}}. Pagi: {{amCondition}}, peluang hujan {{amChance}}. Siang: {{pmCondition}}, peluang hujan {{pmChance}}. Terendah {{low}}, tertinggi {{high}}.',
+  dayHint: 'Ketuk hari untuk melihat matahari terbit, terbenam, UV, dan angin.',
   details: {
     daylight: 'Siang hari',
     sunrise: 'Terbit',

@@ -10,6 +10,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}：{{condition}}、{{temperature}}、降水確率{{chance}}、風速{{wind}}',
   dayLabel:
     '{{date}}。午前は{{amCondition}}、降水確率{{amChance}}。午後は{{pmCondition}}、降水確率{{pmChance}}。最低{{low}}、最高{{high}}。',
+  dayHint: '日付をタップすると、日の出・日の入り、UV、風を表示します。',
   details: {
     daylight: '日中',
     sunrise: '日の出',

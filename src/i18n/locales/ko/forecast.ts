@@ -10,6 +10,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}: {{condition}}, {{temperature}}, 강수확률 {{chance}}, 풍속 {{wind}}',
   dayLabel:
     '{{date}}. 오전 {{amCondition}}, 강수확률 {{amChance}}. 오후 {{pmCondition}}, 강수확률 {{pmChance}}. 최저 {{low}}, 최고 {{high}}.',
+  dayHint: '날짜를 누르면 일출, 일몰, 자외선, 바람을 볼 수 있어요.',
   details: {
     daylight: '낮 시간',
     sunrise: '일출',

@@ -17,6 +17,7 @@ export const forecast: Translation<'forecast'> = {
     '{{time}}: {{condition}}, {{temperature}}, {{chance}} de chance de chuva, vento de {{wind}}',
   dayLabel:
     '{{date}}. Manhã: {{amCondition}}, {{amChance}} de chance de chuva. Tarde: {{pmCondition}}, {{pmChance}} de chance de chuva. Mínima de {{low}}, máxima de {{high}}.',
+  dayHint: 'Toque em um dia para ver nascer e pôr do sol, UV e vento.',
   details: {
     daylight: 'Luz do dia',
     sunrise: 'Nascer do sol',

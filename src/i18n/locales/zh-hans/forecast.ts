@@ -10,6 +10,7 @@ export const forecast: Translation<'forecast'> = {
   hourLabel: '{{time}}：{{condition}}，{{temperature}}，降水概率{{chance}}，风速{{wind}}',
   dayLabel:
     '{{date}}。上午{{amCondition}}，降水概率{{amChance}}。下午{{pmCondition}}，降水概率{{pmChance}}。最低{{low}}，最高{{high}}。',
+  dayHint: '点按某一天，查看日出、日落、紫外线和风速。',
   details: {
     daylight: '白昼',
     sunrise: '日出',
