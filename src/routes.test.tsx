@@ -21,6 +21,11 @@ jest.mock('@/services/scene/scene-images', () => ({ getSceneImage: () => 1 }));
 jest.mock('@/device/clock', () => ({
   deviceClock: { getNow: () => Date.now(), subscribe: () => () => undefined },
 }));
+// Reanimated's mock returns a new ref on each render; the real hook keeps one.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useAnimatedRef: () => jest.requireActual('react').useRef(null),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const RAINY_AFTERNOON = { hours: { '14-17': { precipitationProbability: 70, weatherCode: 61 } } };
@@ -152,5 +157,5 @@ test('Places says when the location permission has been revoked', async () => {
 
   await press('tab-places');
 
-  expect(await screen.findByText('Location access is off for Skysill')).toBeOnTheScreen();
+  expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
 });

@@ -114,6 +114,19 @@ test('Today says that the preview has ended', async ({ app, page }) => {
   await expect(page.getByTestId('toast')).toContainText('Your free preview has ended');
 });
 
+test('the notice that the preview has ended stays on Today', async ({ app, page }) => {
+  await app.open(TAB);
+  await startPreviewFrom(page, 'style-realistic');
+  await page.getByTestId('tab-today').click();
+  await app.advanceClock(73 * HOUR_MS);
+  await page.getByTestId('toast').waitFor();
+
+  await page.getByTestId('tab-wallpaper').click();
+
+  // Shorter than the toast's own duration.
+  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 3000 });
+});
+
 test('the preview stays used after Delete all data', async ({ app, page }) => {
   await app.open({ ...TAB, path: '/settings', fakes: USED_PREVIEW });
   await page.getByTestId('settings-delete-data').click();

@@ -1,10 +1,16 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { describeUpgradePrompt, type UpgradePrompt } from '@/services/billing/entitlement-text';
 import { markUpgradeToastShown } from '@/services/billing/entitlement.service';
 import { useEntitlement, useEntitlementStore } from '@/stores/entitlement-store';
-import { reportSaveFailure, showToast } from '@/stores/toast-store';
+import {
+  hideToast,
+  reportSaveFailure,
+  showToast,
+  useToastStore,
+  type Toast,
+} from '@/stores/toast-store';
 import { useIsWallpaperActive, useWallpaperStore } from '@/stores/wallpaper-store';
 
 import { useFormatter } from './use-formatter';
@@ -24,6 +30,7 @@ export function useUpgradeToast(): void {
   const isFocused = useIsFocused();
   const isShown = useEntitlementStore((record) => record.isUpgradeToastShown);
   const isAffected = useWallpaperStore(({ style, isSet }) => style !== 'story' || isSet);
+  const toastRef = useRef<Toast>(null);
   // An unverified subscription is usually confirmed a moment after launch.
   const endReason =
     entitlement.status === 'expired' && entitlement.reason !== 'unverified'
@@ -32,10 +39,16 @@ export function useUpgradeToast(): void {
 
   useEffect(() => {
     if (endReason === null || isShown || !isAffected || !isFocused) return;
-    showToast({
+    toastRef.current = {
       message: t(`plus.status.${endReason}`),
       action: { label: t('plus.prompt.action'), onPress: () => router.navigate('/paywall') },
-    });
+    };
+    showToast(toastRef.current);
     markUpgradeToastShown().catch(reportSaveFailure);
   }, [endReason, isShown, isAffected, isFocused, t]);
+
+  // Wallpaper and Settings say the same themselves, and the toast would cover their controls.
+  useEffect(() => {
+    if (!isFocused && useToastStore.getState().toast === toastRef.current) hideToast();
+  }, [isFocused]);
 }

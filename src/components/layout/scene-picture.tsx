@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SceneThumbnail } from '@/components/wallpaper/scene-thumbnail';
 import { DEFAULT_SCENE } from '@/services/scene/scene-catalog';
 
-import { HeaderScene } from './header-scene';
-
-const PICTURE_HEIGHT = 148;
-
-/** The default scene at the present time of day, in an arched window, for empty states. */
+/** The default scene in an arched window, for empty states. */
 export function ScenePicture(): ReactElement {
   return (
-    <View
-      className="w-44 overflow-hidden rounded-t-[88px] rounded-b-xl"
-      style={{ height: PICTURE_HEIGHT }}
-    >
-      <HeaderScene scene={DEFAULT_SCENE} place={null} forecast={null} height={PICTURE_HEIGHT} />
+    <View className="h-40 w-36 overflow-hidden rounded-t-[72px] rounded-b-xl bg-muted">
+      <SceneThumbnail scene={DEFAULT_SCENE} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
 import { SECOND_MS } from '@/constants/durations';
+import { useFormatter } from '@/hooks/use-formatter';
 import { hideToast, useToastStore, type Toast } from '@/stores/toast-store';
 
 const TOAST_DURATION_MS = 7 * SECOND_MS;
@@ -63,6 +64,11 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 /** Keeps the toast above the keyboard, which opens with Search when the last place is deleted. */
 export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
+  const { language } = useFormatter();
+
+  // A toast holds translated text, so it ends with its language.
+  useEffect(() => hideToast, [language]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.host}>
       {toast && <ToastView toast={toast} />}

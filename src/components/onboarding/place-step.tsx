@@ -51,7 +51,7 @@ export function PlaceStep({ onBack, onSearch }: PlaceStepProps): ReactElement {
         </>
       }
     >
-      <View className="gap-4 px-1">
+      <View className="grow justify-evenly gap-3 px-1 pb-3">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} accessible className="flex-row items-center gap-3.5">
             <View className="size-11 items-center justify-center rounded-xl bg-primary-muted">

@@ -60,7 +60,9 @@ export function PlaceRow({ place }: { place: Place }): ReactElement {
     <SwipeToDelete onDelete={() => deleteAction.run().catch(reportSaveFailure)}>
       <PlaceCard
         place={place}
-        accessory={<DragHandle isPinned={isPinned} />}
+        accessory={
+          places.length > 1 ? <DragHandle isPinned={isPinned} /> : <View className="w-4" />
+        }
         onPress={() => void openPlace().catch(reportSaveFailure)}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => {

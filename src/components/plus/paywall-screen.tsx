@@ -19,6 +19,10 @@ import { PaywallSuccess } from './paywall-success';
 import { PlusBenefits } from './plus-benefits';
 
 const SCENE_HEIGHT_FRACTION = 0.44;
+/** The panel covers more of the scene, down to this fraction, before the offer has to scroll. */
+const MIN_SCENE_HEIGHT_FRACTION = 0.35;
+/** Gives spare height to the scene until it is fully shown, and only then to the panel. */
+const SCENE_FLEX_GROW = 1000;
 /** The scene continues behind the rounded corners of the panel. */
 const PANEL_OVERLAP = 24;
 
@@ -26,7 +30,8 @@ export function PaywallScreen(): ReactElement {
   const { t } = useFormatter();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
+  const { height } = useWindowDimensions();
+  const sceneHeight = Math.round(height * SCENE_HEIGHT_FRACTION);
   const scene = useWallpaperStore((settings) => getChosenScene('realistic', settings));
   const { status } = useEntitlement();
   // A user who comes here during the preview sees the offer.
@@ -39,7 +44,13 @@ export function PaywallScreen(): ReactElement {
       <LightStatusBar />
       <PaywallScene scene={scene} height={sceneHeight + PANEL_OVERLAP} />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View style={{ minHeight: sceneHeight - insets.top }}>
+        <View
+          style={{
+            flexGrow: SCENE_FLEX_GROW,
+            minHeight: height * MIN_SCENE_HEIGHT_FRACTION - insets.top,
+            maxHeight: sceneHeight - insets.top,
+          }}
+        >
           <PaywallTitle />
         </View>
         <View

@@ -44,9 +44,12 @@ function ResultsSkeleton(): ReactElement {
   return (
     <ListGroup>
       {['w-32', 'w-24', 'w-36'].map((widthClass) => (
-        <View key={widthClass} className="h-15 justify-center gap-2 ps-12">
-          <Skeleton className={`h-3.5 ${widthClass}`} />
-          <Skeleton className="h-2.5 w-48" />
+        <View key={widthClass} className="h-15 flex-row items-center gap-3 px-4">
+          <Skeleton className="size-5 rounded-full" />
+          <View className="gap-2">
+            <Skeleton className={`h-3.5 ${widthClass}`} />
+            <Skeleton className="h-2.5 w-48" />
+          </View>
         </View>
       ))}
     </ListGroup>

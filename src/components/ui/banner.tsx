@@ -25,7 +25,7 @@ export function Banner(props: BannerProps): ReactElement {
       role="alert"
       testID={testID}
       className={mergeClasses(
-        'min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl bg-warning-muted px-4',
+        'min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-xl bg-warning-muted px-4',
         className,
       )}
     >

@@ -5,6 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { SceneView } from '@/components/scene/scene-view';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useServices } from '@/hooks/use-services';
 import type { Place } from '@/services/places/place';
 import type { SceneFrame } from '@/services/scene/scene-format';
 
@@ -14,6 +15,8 @@ import { SideButton } from './side-button';
 
 /** The height of everything else on the tab, which the phone leaves free when it can. */
 const CONTROLS_HEIGHT = 506;
+/** What the note on still pictures adds to that. */
+const STILL_NOTE_HEIGHT = 24;
 const MIN_PHONE_HEIGHT = 270;
 const PHONE_ASPECT_RATIO = 0.49;
 const MAX_PHONE_WIDTH_FRACTION = 0.55;
@@ -28,13 +31,16 @@ interface PreviewStageProps {
 /** The live preview in a phone frame, between its controls. */
 export function PreviewStage({ place, frame, slider }: PreviewStageProps): ReactElement {
   const { t } = useFormatter();
+  const { wallpaper } = useServices();
   const window = useWindowDimensions();
   const isFocused = useIsFocused();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const openFullScreen = (): void => setIsFullScreen(true);
 
+  const controlsHeight =
+    CONTROLS_HEIGHT + (wallpaper.supportsLiveWallpaper ? 0 : STILL_NOTE_HEIGHT);
   const height = Math.min(
-    Math.max(window.height - CONTROLS_HEIGHT, MIN_PHONE_HEIGHT),
+    Math.max(window.height - controlsHeight, MIN_PHONE_HEIGHT),
     (window.width * MAX_PHONE_WIDTH_FRACTION) / PHONE_ASPECT_RATIO,
   );
   return (

@@ -15,6 +15,9 @@ const STORY_THUMBNAILS: Record<string, number> = {
   'rice-terraces': require('../../../assets/scenes/story-thumbnails/rice-terraces.webp'),
 };
 
+/** Keeps the peaks of a realistic scene inside a wide frame. */
+const SKYLINE_POSITION = { top: '36%', left: '50%' } as const;
+
 export function getSceneThumbnail({ id, style }: Scene): number {
   const thumbnail = style === 'story' ? STORY_THUMBNAILS[id] : getSceneImage(`${id}/thumbnail`);
   if (thumbnail === undefined) throw new Error(`The scene "${id}" has no thumbnail.`);
@@ -28,6 +31,7 @@ export function SceneThumbnail({ scene }: { scene: Scene }): ReactElement {
       aria-hidden
       source={getSceneThumbnail(scene)}
       contentFit="cover"
+      contentPosition={scene.style === 'realistic' ? SKYLINE_POSITION : 'center'}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -21,7 +21,7 @@ export const search: Translation<'search'> = {
   location: {
     denied: { title: 'لم يُسمح بالوصول إلى الموقع', description: 'ابحث عن مدينتك بدلًا من ذلك.' },
     blocked: {
-      title: 'الوصول إلى الموقع متوقف للتطبيق',
+      title: 'إذن الموقع متوقف',
       description: 'اسمح به في الإعدادات، أو ابحث عن مدينتك.',
     },
     servicesOff: {

@@ -51,8 +51,8 @@ export const advice: Translation<'advice'> = {
     tomorrow: 'morgen {{span}}',
   },
   reason: {
-    chance: '{{chance}} Wahrscheinlichkeit, {{span}}',
-    maxChance: 'Bis zu {{chance}} Wahrscheinlichkeit, {{span}}',
+    chance: '{{chance}} Risiko, {{span}}',
+    maxChance: 'Bis zu {{chance}} Risiko, {{span}}',
     expected: {
       rain: 'Regen erwartet, {{span}}',
       snow: 'Schnee erwartet, {{span}}',

@@ -33,7 +33,7 @@ export const search: Translation<'search'> = {
       description: 'Suche stattdessen nach deiner Stadt.',
     },
     blocked: {
-      title: 'Standortzugriff für Skysill ist aus',
+      title: 'Standortzugriff ist aus',
       description: 'Erlaube ihn in den Einstellungen oder suche deine Stadt.',
     },
     servicesOff: {

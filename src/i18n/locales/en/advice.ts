@@ -214,9 +214,9 @@ export const advice = {
     at: 'at about {{time}}',
     atTomorrow: 'at about {{time}} tomorrow',
     peak: {
-      take: 'The chance peaks at {{chance}} {{when}}. From {{take}}, it is best to count on it.',
+      take: 'The chance peaks at {{chance}} {{when}}. At {{take}} or more, it is best to plan for it.',
       maybe:
-        'The chance peaks at {{chance}} {{when}}. It may well stay dry, but from {{maybe}} it pays to be ready.',
+        'The chance peaks at {{chance}} {{when}}. It may well stay dry, but at {{maybe}} or more it pays to be ready.',
       none: 'The chance peaks at only {{chance}} {{when}}, below the {{maybe}} that calls for an umbrella.',
     },
     nowcast:

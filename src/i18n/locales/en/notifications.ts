@@ -18,14 +18,14 @@ export const notifications = {
     },
     uv: {
       title: 'Strong sun today: UV index {{value}}',
-      body: 'Wear sunscreen and a hat, above all around midday.',
+      body: 'Wear sunscreen and a hat, especially around midday.',
     },
     wind: {
       title: 'Strong wind today: up to {{value}}',
       body: 'Secure loose things outside and take care on a bike.',
     },
     colder: { title: '{{value}} colder tomorrow', body: 'Lay out an extra layer tonight.' },
-    warmer: { title: '{{value}} warmer tomorrow', body: 'Plan on a layer less than today.' },
+    warmer: { title: '{{value}} warmer tomorrow', body: 'Plan on one layer fewer than today.' },
   },
   offer: {
     title: 'Know before you leave',

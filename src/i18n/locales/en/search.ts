@@ -31,7 +31,7 @@ export const search = {
       description: 'Search for your city instead.',
     },
     blocked: {
-      title: 'Location access is off for Skysill',
+      title: 'Location access is off',
       description: 'Allow it in settings, or search for your city.',
     },
     servicesOff: {

@@ -36,7 +36,7 @@ export const search: Translation<'search'> = {
       description: 'Puedes buscar tu ciudad.',
     },
     blocked: {
-      title: 'Skysill no tiene acceso a la ubicación',
+      title: 'Sin acceso a la ubicación',
       description: 'Permítelo en los ajustes o busca tu ciudad.',
     },
     servicesOff: {

@@ -36,7 +36,7 @@ export const search: Translation<'search'> = {
       description: 'Recherchez plutôt votre ville.',
     },
     blocked: {
-      title: 'Skysill n’a pas accès à votre position',
+      title: 'Pas d’accès à la position',
       description: 'Autorisez-le dans les réglages ou recherchez votre ville.',
     },
     servicesOff: {

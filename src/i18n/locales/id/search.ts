@@ -36,7 +36,7 @@ export const search: Translation<'search'> = {
       description: 'Cari kotamu saja.',
     },
     blocked: {
-      title: 'Akses lokasi untuk Skysill nonaktif',
+      title: 'Akses lokasi nonaktif',
       description: 'Izinkan di setelan, atau cari kotamu.',
     },
     servicesOff: {

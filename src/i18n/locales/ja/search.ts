@@ -27,7 +27,7 @@ export const search: Translation<'search'> = {
   location: {
     denied: { title: '位置情報が許可されませんでした', description: '都市名で検索してください。' },
     blocked: {
-      title: 'Skysillの位置情報がオフです',
+      title: '位置情報の許可がオフです',
       description: '設定で許可するか、都市名で検索してください。',
     },
     servicesOff: {

@@ -30,7 +30,7 @@ export const search: Translation<'search'> = {
   location: {
     denied: { title: '위치 접근이 허용되지 않았어요', description: '대신 도시를 검색해 보세요.' },
     blocked: {
-      title: 'Skysill의 위치 권한이 꺼져 있어요',
+      title: '위치 권한이 꺼져 있어요',
       description: '설정에서 허용하거나 도시를 검색해 보세요.',
     },
     servicesOff: {

@@ -36,7 +36,7 @@ export const search: Translation<'search'> = {
       description: 'Você pode buscar sua cidade.',
     },
     blocked: {
-      title: 'O Skysill está sem acesso à localização',
+      title: 'Sem acesso à localização',
       description: 'Permita nos ajustes ou busque sua cidade.',
     },
     servicesOff: {

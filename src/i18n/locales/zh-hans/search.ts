@@ -15,7 +15,7 @@ export const search: Translation<'search'> = {
   location: {
     denied: { title: '未获得位置权限', description: '可以改为搜索你所在的城市。' },
     blocked: {
-      title: 'Skysill 的位置权限已关闭',
+      title: '位置权限已关闭',
       description: '请在设置中开启，或搜索你所在的城市。',
     },
     servicesOff: { title: '手机的定位服务已关闭', description: '请开启定位，或搜索你所在的城市。' },
