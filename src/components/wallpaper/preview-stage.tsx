@@ -16,7 +16,7 @@ import { SideButton } from './side-button';
 /** The height of everything else on the tab, which the phone leaves free when it can. */
 const CONTROLS_HEIGHT = 506;
 /** What the note on still pictures adds to that. */
-const STILL_NOTE_HEIGHT = 24;
+const STILL_NOTE_HEIGHT = 48;
 const MIN_PHONE_HEIGHT = 270;
 const PHONE_ASPECT_RATIO = 0.49;
 const MAX_PHONE_WIDTH_FRACTION = 0.55;

@@ -20,6 +20,7 @@ type Depth = (typeof DEPTHS)[number];
 
 const TILE_RESOLUTION = 0.5;
 const SNOW_SWAY = 36;
+const MAX_HEADER_OPACITY = 0.45;
 
 const getCachedSource = createCache<SvgSource>(50);
 
@@ -56,7 +57,10 @@ function drawPath(path: string, strokeWidth: number, slot: string): string {
 
 /** Fainter in the header, where drops and flakes pass behind small white text. */
 function getOpacity(opacity: number, composition: SceneComposition): number {
-  return quantize(composition.type === 'header' ? 0.7 * opacity : opacity, 100);
+  return quantize(
+    composition.type === 'header' ? Math.min(0.7 * opacity, MAX_HEADER_OPACITY) : opacity,
+    100,
+  );
 }
 
 function buildRainLayer(
