@@ -7,6 +7,8 @@ import { buildSampleFrame } from '@/test/sample-frames';
 import { SceneView } from './scene-view';
 
 jest.mock('@/services/scene/scene-images', () => ({ getSceneImage: () => 1 }));
+// Reanimated schedules work on unmount, which a real timer would run after the tests have ended.
+jest.useFakeTimers();
 
 const STORY_FRAME = buildSampleFrame(DEFAULT_SCENE, 'rain', {
   type: 'full',

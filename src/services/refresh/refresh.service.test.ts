@@ -25,6 +25,12 @@ const graz = buildPlace({ id: 'graz', localName: 'Graz', latitude: 47.07 });
 const linz = buildPlace({ id: 'linz', localName: 'Linz', latitude: 48.31 });
 const data = buildForecastBody(buildForecast({ daily: { maxTemperature: 35 } }));
 
+function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
 let device: ReturnType<typeof buildDevice>;
 let requests: ReturnType<typeof stubApi>;
 
@@ -212,7 +218,7 @@ describe('concurrency', () => {
   });
 
   test('a slow request does not delay the publication of a change', async () => {
-    const reply = Promise.withResolvers<{ data: unknown }>();
+    const reply = createDeferred<{ data: unknown }>();
     stubApi(() => reply.promise);
     const slowRefresh = runRefresh(device.services);
 
@@ -242,7 +248,7 @@ describe('deleteAllData', () => {
   });
 
   test('a refresh in flight writes, sends and publishes nothing afterwards', async () => {
-    const deletion = Promise.withResolvers<void>();
+    const deletion = createDeferred<void>();
     stubApi(() => deletion.promise.then(() => ({ data })));
     device.services.billing.verify.mockImplementation(async () => {
       await deleteAllData(device.services);
