@@ -6,6 +6,9 @@ import { buildPlace } from '@/test/place-builder';
 
 import { TimeSlider } from './time-slider';
 
+// Reanimated schedules work on unmount, which a real timer would run after the tests have ended.
+jest.useFakeTimers();
+
 // Gestures need the native runtime; the Playwright flows cover them.
 jest.mock('react-native-gesture-handler', () => ({
   GestureDetector: ({ children }: { children: unknown }) => children,
