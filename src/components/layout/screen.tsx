@@ -1,11 +1,10 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useFormatter } from '@/hooks/use-formatter';
+
+import { BackButton } from './back-button';
 
 interface ScreenProps {
   title: string;
@@ -19,21 +18,11 @@ interface ScreenProps {
 
 /** A titled screen, clear of the status bar. Its children do their own scrolling. */
 export function Screen({ title, subtitle, action, onBack, children }: ScreenProps): ReactElement {
-  const { t } = useFormatter();
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="min-h-16 flex-row items-center gap-1 px-3 py-2">
-        {onBack && (
-          <IconButton
-            icon={ArrowLeft}
-            isDirectional
-            label={t('common.back')}
-            onPress={onBack}
-            testID="back"
-            className="-ms-1"
-          />
-        )}
+        {onBack && <BackButton onPress={onBack} className="-ms-1" />}
         <View className="flex-1 px-1">
           <Text role="heading" variant={onBack ? 'headline' : 'title'} maxFontSizeMultiplier={1.3}>
             {title}

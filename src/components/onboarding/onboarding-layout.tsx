@@ -1,11 +1,10 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackButton } from '@/components/layout/back-button';
 import { HeaderScene } from '@/components/layout/header-scene';
 import { LightStatusBar } from '@/components/layout/light-status-bar';
-import { IconButton } from '@/components/ui/icon-button';
 import { SceneText } from '@/components/ui/scene-text';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -41,16 +40,7 @@ export function OnboardingLayout(props: OnboardingLayoutProps): ReactElement {
         </View>
         <View className="grow gap-3 rounded-t-2xl bg-background px-4 pt-3 pb-2">
           <View className="min-h-11 flex-row items-center">
-            {onBack && (
-              <IconButton
-                icon={ArrowLeft}
-                isDirectional
-                label={t('common.back')}
-                onPress={onBack}
-                testID="back"
-                className="-ms-2"
-              />
-            )}
+            {onBack && <BackButton onPress={onBack} className="-ms-2" />}
             <Text role="heading" variant="headline" className="flex-1 px-1">
               {title}
             </Text>

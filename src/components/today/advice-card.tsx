@@ -17,7 +17,6 @@ import { describeCaution } from '@/services/advice/cautions';
 import { describeOutfit } from '@/services/advice/outfit';
 import type { RainChanceBar } from '@/services/advice/rain-chance-bars';
 import { describeSpoiler, repeatsReason } from '@/services/advice/sky-spoiler';
-import type { UmbrellaAdvice } from '@/services/advice/umbrella';
 import { describeHeadline, getVerdictIconId } from '@/services/advice/umbrella-headline';
 import { describeReason } from '@/services/advice/umbrella-reason';
 
@@ -48,15 +47,18 @@ function AdviceLine(props: { icon: ReactNode; text: string; testID: string }): R
   );
 }
 
-function VerdictText(props: { umbrella: UmbrellaAdvice; className?: string }): ReactElement {
-  const formatter = useFormatter();
+function VerdictText(props: {
+  headline: string;
+  reason: string;
+  className?: string;
+}): ReactElement {
   return (
     <View className={props.className}>
       <Text variant="headline" maxFontSizeMultiplier={1.6} testID="umbrella-headline">
-        {describeHeadline(props.umbrella, formatter)}
+        {props.headline}
       </Text>
       <Text variant="detail" maxFontSizeMultiplier={1.8} testID="umbrella-reason">
-        {describeReason(props.umbrella, formatter)}
+        {props.reason}
       </Text>
     </View>
   );
@@ -78,9 +80,11 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
   const hasVerdict = umbrella.verdict !== null;
   const formatHour = (instant: number): string =>
     formatter.formatHour(instant, umbrella.window.utcOffsets);
+  const headline = describeHeadline(umbrella, formatter);
+  const reason = describeReason(umbrella, formatter);
   const spokenLabel = [
-    describeHeadline(umbrella, formatter),
-    describeReason(umbrella, formatter),
+    headline,
+    reason,
     ...rainChanceBars.map(
       (bar) => `${formatHour(bar.time)}, ${formatter.formatPercent(bar.probability)}`,
     ),
@@ -100,14 +104,14 @@ export function AdviceCard({ advice, isRefreshing, onRefresh }: AdviceCardProps)
       >
         <View className="flex-row items-center justify-between gap-3">
           <VerdictBadge id={getVerdictIconId(umbrella)} size={50} />
-          {!isLargeText && <VerdictText umbrella={umbrella} className="flex-1" />}
+          {!isLargeText && <VerdictText headline={headline} reason={reason} className="flex-1" />}
           {hasVerdict && (
             <View className="-ms-2 -me-1">
               <Icon icon={ChevronRight} isDirectional />
             </View>
           )}
         </View>
-        {isLargeText && <VerdictText umbrella={umbrella} />}
+        {isLargeText && <VerdictText headline={headline} reason={reason} />}
         {hasVerdict && rainChanceBars.length >= MIN_BAR_COUNT && (
           <BarChart
             bars={rainChanceBars.map((bar) => toBar(bar, formatter))}
