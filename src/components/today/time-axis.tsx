@@ -32,7 +32,9 @@ export function TimeAxis({ times, endsAt, formatLabel }: TimeAxisProps): ReactEl
   const { t } = useFormatter();
   const hasLongLabels = formatLabel(endsAt).length > MAX_SHORT_LABEL_LENGTH;
   const segmentCount = hasLongLabels ? LONG_LABEL_SEGMENT_COUNT : TARGET_SEGMENT_COUNT;
-  const step = Math.max(1, Math.round(times.length / segmentCount));
+  // A shorter step would drop the first label and leave the rest unevenly spaced.
+  const minStep = Math.ceil(times.length * MIN_END_DISTANCE);
+  const step = Math.max(minStep, Math.round(times.length / segmentCount));
   const ticks = times
     .map((time, index) => ({ time, index, fraction: index / times.length }))
     .filter(
